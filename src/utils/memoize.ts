@@ -1,0 +1,13 @@
+/** Caches the result of `compute` for as long as its argument is reachable. The argument must be immutable. */
+export function memoizeByIdentity<Input extends object, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new WeakMap<Input, Output>();
+  return (input) => {
+    const cachedOutput = cache.get(input);
+    if (cachedOutput !== undefined) return cachedOutput;
+    const output = compute(input);
+    cache.set(input, output);
+    return output;
+  };
+}
