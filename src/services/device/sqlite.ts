@@ -1,0 +1,6 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqlConnection } from '../storage/SqlConnection';
+
+export function openDeviceConnection(): Promise<SqlConnection> {
+  return openDatabaseAsync('branchline.db');
+}
