@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { Session } from '../services/session';
+
+export const SessionContext = createContext<Session | null>(null);

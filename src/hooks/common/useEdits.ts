@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import type { Edit, EditResult } from '../../domain/editing/edit';
+import { EDIT_ERROR_MESSAGES } from '../../domain/editing/editErrorMessages';
+import type { HistoryDirection } from '../../services/store/editHistory';
+import { showErrorToast, showToast } from './toasts';
+import { useSession } from './useSession';
+
+export interface Edits {
+  /** Commits `edit`. A chart edit passes its organization id as `historyKey`, which makes it an undo step. */
+  applyEdit: <Input, Output>(
+    edit: Edit<Input, Output>,
+    input: Input,
+    historyKey?: string,
+  ) => Promise<EditResult<Output>>;
+  revertEdit: (historyKey: string, direction: HistoryDirection) => Promise<EditResult>;
+  /** Shows `message` with an Undo action for the latest edit of `historyKey`. */
+  showUndoToast: (message: string, historyKey: string) => void;
+}
+
+function reportFailure<Output>(result: EditResult<Output>): EditResult<Output> {
+  if (!result.ok) showErrorToast(EDIT_ERROR_MESSAGES[result.error]);
+  return result;
+}
+
+/** Returns the store's write operations. Each shows its own error toast, so callers handle only success. */
+export function useEdits(): Edits {
+  const { store } = useSession();
+  return useMemo(() => {
+    const revertEdit: Edits['revertEdit'] = (historyKey, direction) =>
+      store.revertEdit(historyKey, direction).then(reportFailure);
+    return {
+      applyEdit: async (edit, input, historyKey) => reportFailure(await store.applyEdit(edit, input, historyKey)),
+      revertEdit,
+      showUndoToast: (message, historyKey) =>
+        showToast(message, { label: 'Undo', onPress: () => revertEdit(historyKey, 'undo') }),
+    };
+  }, [store]);
+}
