@@ -1,0 +1,3 @@
+export function CompareWithSheet(_props: { organizationId: string }): null {
+  return null;
+}

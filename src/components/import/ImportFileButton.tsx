@@ -1,0 +1,3 @@
+export function ImportFileButton(): null {
+  return null;
+}

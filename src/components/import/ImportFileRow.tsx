@@ -1,0 +1,3 @@
+export function ImportFileRow(): null {
+  return null;
+}

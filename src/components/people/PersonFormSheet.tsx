@@ -1,0 +1,3 @@
+export function PersonFormSheet(): null {
+  return null;
+}

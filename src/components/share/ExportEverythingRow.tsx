@@ -1,0 +1,3 @@
+export function ExportEverythingRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddPeopleSheet(_props: { organizationId: string; parentId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmailTeamSheet(_props: { organizationId: string; rootId?: string | null }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamSetupSheet(_props: { organizationId: string }): null {
+  return null;
+}

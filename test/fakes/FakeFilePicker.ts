@@ -1,0 +1,15 @@
+import type { FilePicker, PickedFile } from '../../src/services/device/filePicker';
+
+export class FakeFilePicker implements FilePicker {
+  /** `null` cancels the picker. */
+  nextFile: PickedFile | null = null;
+
+  setNextFile(name: string, content: string | Uint8Array) {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    this.nextFile = { name, byteCount: bytes.length, readBytes: async () => bytes };
+  }
+
+  async pickFile() {
+    return this.nextFile;
+  }
+}
