@@ -1,4 +1,5 @@
-import type { FilePicker, PickedFile } from '../../src/services/device/filePicker';
+import type { PickedFile } from '../../src/domain/import/readFileText';
+import type { FilePicker } from '../../src/services/device/filePicker';
 
 function toPickedFile(file: File): PickedFile {
   return { name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };

@@ -1,4 +1,5 @@
-import type { FilePicker, PickedFile } from '../../src/services/device/filePicker';
+import type { PickedFile } from '../../src/domain/import/readFileText';
+import type { FilePicker } from '../../src/services/device/filePicker';
 
 export class FakeFilePicker implements FilePicker {
   /** `null` cancels the picker. */

@@ -1,12 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-
-export interface PickedFile {
-  name: string;
-  /** Known before the content is read, so that an oversized file is refused at once. */
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
-}
+import type { PickedFile } from '../../domain/import/readFileText';
 
 export interface FilePicker {
   /** Resolves with `null` if the user cancels. */
@@ -19,6 +13,7 @@ export const deviceFilePicker: FilePicker = {
     const { assets } = await getDocumentAsync({ type: '*/*' });
     const asset = assets?.[0];
     if (!asset) return null;
+    // `asset.size` is optional, so the size is read from the picker's copy in the cache directory.
     const file = new File(asset.uri);
     return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
   },
