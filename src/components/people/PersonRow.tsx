@@ -1,0 +1,31 @@
+import { memo, type ReactElement } from 'react';
+import { formatPersonName } from '../../domain/records/personName';
+import type { Person } from '../../domain/records/schemas';
+import { useStackNavigation } from '../../hooks/common/useStackNavigation';
+import { formatCount } from '../../utils/text';
+import { Avatar } from '../common/Avatar';
+import { Row } from '../common/Row';
+import { Tag } from '../common/Tag';
+
+interface PersonRowProps {
+  person: Person;
+  positionCount: number;
+}
+
+/** Memoized, because the People tab stays mounted behind a chart and renders after each chart edit. */
+export const PersonRow = memo(function PersonRow({ person, positionCount }: PersonRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const name = formatPersonName(person);
+  const countLabel = positionCount === 0 ? 'No position' : formatCount(positionCount, 'position');
+  return (
+    <Row
+      leading={<Avatar person={person} />}
+      label={name}
+      detail={person.jobNote}
+      maxLines={1}
+      trailing={<Tag label={countLabel} tone={positionCount === 0 ? 'neutral' : 'accent'} />}
+      accessibilityLabel={[name, person.jobNote, countLabel].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Person', { personId: person.id })}
+    />
+  );
+});

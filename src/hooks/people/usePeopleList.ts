@@ -1,0 +1,28 @@
+import { useMemo, useState } from 'react';
+import { searchPeople } from '../../domain/records/recordSearch';
+import { groupPositionsByPersonId } from '../../domain/records/resolveDataset';
+import type { Person } from '../../domain/records/schemas';
+import { useDataset } from '../common/useDataset';
+
+interface PeopleList {
+  personCount: number;
+  /** The people who match `query`, in alphabetical order. */
+  matches: readonly Person[];
+  query: string;
+  setQuery: (query: string) => void;
+  getPositionCount: (personId: string) => number;
+}
+
+export function usePeopleList(): PeopleList {
+  const people = useDataset((resolved) => resolved.people);
+  const positionsByPersonId = useDataset(groupPositionsByPersonId);
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => searchPeople(people, query), [people, query]);
+  return {
+    personCount: people.size,
+    matches,
+    query,
+    setQuery,
+    getPositionCount: (personId) => positionsByPersonId.get(personId)?.length ?? 0,
+  };
+}
