@@ -1,0 +1,66 @@
+import type { Size } from '../layout/geometry';
+import { computeTreeLayout, type TreeLayout } from '../layout/treeLayout';
+import { createPositionTree, listChildren, type PositionTree } from '../records/positionTree';
+import type { Position } from '../records/schemas';
+import type { CardTextMeasurer } from './CardTextMeasurer';
+import { BADGE_OVERHANG, CHART_SPACING, MAX_SCALE, MIN_SCALE, SOURCE_REFERENCE_HEIGHT } from './chartMetrics';
+
+export interface SectionContext {
+  /** The whole chart. */
+  tree: PositionTree;
+  /** The space for the chart on one page, in points. */
+  area: Size;
+  measurer: CardTextMeasurer;
+  isCompact: boolean;
+  /** Lets the compact layout stack the continued managers too. By default, they stay level with the other managers. */
+  stacksContinuedManagers?: boolean;
+}
+
+export interface SectionLayout {
+  layout: TreeLayout;
+  /** The positions of the section below its root. */
+  descendants: readonly Position[];
+  /** The members of `descendants` whose reports are left to another section. */
+  continuedManagers: readonly Position[];
+}
+
+/** The column heights that the compact layout tries. */
+const STACK_SIZES = [3, 5, 7, 10, 14];
+
+function getFittingScale({ bounds }: TreeLayout, area: Size): number {
+  const height = bounds.height + 2 * BADGE_OVERHANG + SOURCE_REFERENCE_HEIGHT;
+  return Math.min(MAX_SCALE, area.width / bounds.width, area.height / height);
+}
+
+/**
+ * Lays out `root` with `descendants` in the way that prints largest. Returns `undefined` if no layout fits one page at
+ * `MIN_SCALE`.
+ */
+export function fitSectionLayout(
+  root: Position,
+  descendants: readonly Position[],
+  { tree, area, measurer, isCompact, stacksContinuedManagers }: SectionContext,
+): SectionLayout | undefined {
+  const positions = [root, ...descendants];
+  const parentIds = new Set(descendants.map(({ parentId }) => parentId));
+  const isExpanded = ({ id }: Position): boolean => parentIds.has(id);
+  const continuedManagers = descendants.filter(
+    (position) => tree.childrenByParentId.has(position.id) && !isExpanded(position),
+  );
+
+  // The layout stacks only positions without reports, so one collapsed report keeps a manager out of the stacks.
+  const collapsedReports = stacksContinuedManagers
+    ? []
+    : continuedManagers.flatMap(({ id }) => listChildren(tree, id).slice(0, 1));
+  const sectionTree = createPositionTree([...positions, ...collapsedReports]);
+
+  const { width: cardWidth, height: cardHeight } = measurer.measureCardSize(positions);
+  const hasStackedReferences = stacksContinuedManagers && continuedManagers.length > 0;
+  const stackGap = CHART_SPACING.stackGap + (hasStackedReferences ? BADGE_OVERHANG : 0);
+  const metrics = { ...CHART_SPACING, cardWidth, cardHeight, stackGap };
+
+  const layout = (isCompact ? STACK_SIZES : [undefined])
+    .map((maxStackSize) => computeTreeLayout(sectionTree, { metrics, rootId: root.id, isExpanded, maxStackSize }))
+    .reduce((best, candidate) => (getFittingScale(candidate, area) > getFittingScale(best, area) ? candidate : best));
+  return getFittingScale(layout, area) >= MIN_SCALE ? { layout, descendants, continuedManagers } : undefined;
+}
