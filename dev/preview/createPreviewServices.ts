@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../../src/services/AppServices';
+import { deviceEvents } from '../../src/services/device/deviceEvents';
 import { deviceSystem } from '../../src/services/device/system';
 import { browserFileExporter } from '../fakes/browserFileExporter';
 import { browserFilePicker } from '../fakes/browserFilePicker';
@@ -23,5 +24,7 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     filePicker: browserFilePicker,
     fileExporter: browserFileExporter,
     mailComposer: browserMailComposer,
+    deviceEvents,
+    syncProvider: null,
   };
 }

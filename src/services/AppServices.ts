@@ -1,5 +1,6 @@
 import type { ColorSchemePreference } from '../domain/records/settings';
 import type { ContactSource } from './device/contactSource';
+import type { DeviceEvents } from './device/deviceEvents';
 import type { FileExporter } from './device/fileExporter';
 import type { FilePicker } from './device/filePicker';
 import type { Haptics } from './device/haptics';
@@ -7,6 +8,7 @@ import type { LinkOpener } from './device/linkOpener';
 import type { MailComposer } from './device/mailComposer';
 import type { KeyValueStorage } from './storage/SettingsStore';
 import type { SqlConnection } from './storage/SqlConnection';
+import type { SyncProvider } from './sync/SyncProvider';
 import type { SystemServices } from './SystemServices';
 
 /** Everything outside the JavaScript process. Each entry point passes its own implementations to `App`. */
@@ -22,4 +24,7 @@ export interface AppServices {
   filePicker: FilePicker;
   fileExporter: FileExporter;
   mailComposer: MailComposer;
+  deviceEvents: DeviceEvents;
+  /** `null` in a build without a Dropbox app key. */
+  syncProvider: SyncProvider | null;
 }

@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { AppServices } from '../../services/AppServices';
-import { openSession, type Session } from '../../services/session';
+import { openSession, startBackgroundTasks, type Session } from '../../services/session';
 import type { SettingsStore } from '../../services/storage/SettingsStore';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
@@ -16,7 +16,7 @@ type Startup = { status: 'loading' } | { status: 'failed'; retry: () => void } |
 
 const LOADING: Startup = { status: 'loading' };
 
-/** Loads the fonts, the settings and the database behind the splash screen. */
+/** Loads the fonts, the settings and the database behind the splash screen, then starts sync and snapshots. */
 export function useStartup(services: AppServices, settingsStore: SettingsStore): Startup {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [startup, setStartup] = useState(LOADING);
@@ -37,6 +37,8 @@ export function useStartup(services: AppServices, settingsStore: SettingsStore):
     }
     void start();
   }, [services, settingsStore]);
+
+  useEffect(() => (startup.status === 'ready' ? startBackgroundTasks(startup.session) : undefined), [startup]);
 
   // After a font error the app continues with the system font.
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && fontError === null);

@@ -6,6 +6,14 @@ const MIGRATIONS: readonly string[] = [
   CREATE TABLE organizations (id TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT;
   CREATE TABLE positions (id TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT;
   CREATE TABLE people (id TEXT PRIMARY KEY, record TEXT NOT NULL) STRICT;
+  CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+  CREATE TABLE snapshots (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    reason TEXT NOT NULL,
+    created_at INTEGER NOT NULL,
+    counts TEXT NOT NULL,
+    document TEXT NOT NULL
+  ) STRICT;
   `,
 ];
 
