@@ -82,6 +82,7 @@ export function PeopleScreen(): ReactElement {
         </EmptyState>
       ) : (
         <RowList
+          key={query}
           items={matches}
           getKey={(person) => person.id}
           getHeading={(person) => getIndexLetter(getNameKey(person))}

@@ -1,10 +1,17 @@
+import type { FakeContactSource } from '../../dev/fakes/FakeContactSource';
 import type { Dataset } from '../../src/domain/records/dataset';
 import { pressButton, pressControl, renderApp } from './app';
-import type { createTestServices } from './createTestServices';
 
-export async function renderPeopleTab(dataset?: Dataset, services?: ReturnType<typeof createTestServices>) {
-  const app = await renderApp(dataset, services);
+export async function renderPeopleTab(dataset?: Dataset) {
+  const app = await renderApp(dataset);
   await pressControl('tab', 'People');
+  return app;
+}
+
+export async function renderContactImport(sourceFields: Partial<FakeContactSource>, dataset?: Dataset) {
+  const app = await renderPeopleTab(dataset);
+  Object.assign(app.services.contactSource, sourceFields);
+  await pressButton('Import contacts');
   return app;
 }
 
