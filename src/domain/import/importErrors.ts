@@ -11,6 +11,8 @@ export type ImportError =
 
 export type ImportResult<Output> = ({ ok: true } & Output) | { ok: false; error: ImportError };
 
+export const IMPORT_ERROR_TITLE = "Couldn't import this file";
+
 const RECORD_LABELS: Record<PropertyKey, string> = {
   organizations: 'Organization',
   positions: 'Position',

@@ -1,0 +1,39 @@
+import { formatCount } from '../../utils/text';
+import type { ChangeSet, RecordChange } from '../editing/changeSet';
+import { COLLECTION_NAMES, type CollectionName } from '../records/dataset';
+import { hasSameContent } from '../records/recordContent';
+import type { DatasetRecord } from '../records/schemas';
+
+type ChangeFilter = (change: RecordChange<DatasetRecord>) => boolean;
+
+const SINGULAR_NOUNS: Record<CollectionName, string> = {
+  organizations: 'organization',
+  positions: 'position',
+  people: 'person',
+};
+
+const isAddition: ChangeFilter = ({ before }) => !before || before.deleted;
+const isUpdate: ChangeFilter = ({ before, after }) =>
+  before !== null && after !== null && !before.deleted && !hasSameContent(before, after);
+
+/** Returns a sentence such as `Added 2 positions and 1 person.`, or an empty string if no change passes `filter`. */
+function describeChanges(verb: string, changeSet: ChangeSet, filter: ChangeFilter): string {
+  const counts = COLLECTION_NAMES.flatMap((name) => {
+    const count = changeSet[name].filter(filter).length;
+    return count > 0 ? formatCount(count, SINGULAR_NOUNS[name], name) : [];
+  });
+  const lastCount = counts.pop();
+  if (lastCount === undefined) return '';
+  return counts.length > 0 ? `${verb} ${counts.join(', ')} and ${lastCount}.` : `${verb} ${lastCount}.`;
+}
+
+/** Tells the user what the JSON import that committed `changeSet` added and updated. */
+export function describeImportedChanges(changeSet: ChangeSet): { title: string; message: string } {
+  const sentences = [describeChanges('Added', changeSet, isAddition), describeChanges('Updated', changeSet, isUpdate)];
+  const message = sentences.join(' ').trim();
+  if (message !== '') return { title: 'Import complete', message };
+  return {
+    title: 'Nothing new to import',
+    message: 'You already have everything in this file, or a newer version of it.',
+  };
+}

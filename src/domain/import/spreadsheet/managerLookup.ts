@@ -1,0 +1,53 @@
+import { groupByKey } from '../../../utils/collections';
+import { createNameKey, createTextKey, parseFullName, readLine, readOptionalLine, readPersonName } from './cellValues';
+import type { ColumnMapping } from './columnMapping';
+import type { SpreadsheetRow } from './parseSpreadsheet';
+
+/** Returns the rows that `reference` identifies, in file order, or `undefined` if there are none. */
+export type RowLookup = (reference: string) => readonly SpreadsheetRow[] | undefined;
+
+/** Matches `Ann Lee (1042)` and `Ann Lee <ann@example.com>`. */
+const QUALIFIED_REFERENCE = /^([^(<]+)[(<]([^()<>]+)[)>]$/;
+
+/** Indexes `rows` at the first lookup, because most files use only one kind of reference. */
+function createLazyIndex(rows: readonly SpreadsheetRow[], getKey: (row: SpreadsheetRow) => string): RowLookup {
+  let rowsByKey: Map<string, SpreadsheetRow[]> | undefined;
+  return (key) => {
+    if (key === '') return undefined;
+    rowsByKey ??= groupByKey(rows, getKey);
+    return rowsByKey.get(key);
+  };
+}
+
+/** Removes what number formatting changes in an id: `007` and `7.0` both become `7`. */
+function normalizeId(id: string): string {
+  return /^\d+([.,]0+)?$/.test(id) ? id.replace(/^0+(?=\d)|[.,]0+$/g, '') : createTextKey(id);
+}
+
+/** Looks rows up by the column `idColumn`. An exact match takes precedence over a normalized one. */
+export function createIdLookup(rows: readonly SpreadsheetRow[], idColumn: number | null): RowLookup {
+  const findExactId = createLazyIndex(rows, (row) => readOptionalLine(row, idColumn));
+  const findNormalizedId = createLazyIndex(rows, (row) => normalizeId(readOptionalLine(row, idColumn)));
+  return (reference) => findExactId(reference) ?? findNormalizedId(normalizeId(reference));
+}
+
+/** Looks rows up by email, then by name, then by title. */
+export function createTextLookup(rows: readonly SpreadsheetRow[], mapping: ColumnMapping): RowLookup {
+  const findEmail = createLazyIndex(rows, (row) => createTextKey(readOptionalLine(row, mapping.email)));
+  const findName = createLazyIndex(rows, (row) => createNameKey(readPersonName(row, mapping)));
+  const findTitle = createLazyIndex(rows, (row) => createTextKey(readLine(row, mapping.title)));
+  return (reference) => {
+    const key = createTextKey(reference);
+    return findEmail(key) ?? findName(createNameKey(parseFullName(reference))) ?? findTitle(key);
+  };
+}
+
+/** Combines both lookups. A reference with a qualifier in brackets is also tried by each of its two parts. */
+export function createManagerLookup(findById: RowLookup, findByText: RowLookup): RowLookup {
+  const findRows: RowLookup = (reference) => findById(reference) ?? findByText(reference);
+  return (reference) => {
+    const [, name, qualifier] = QUALIFIED_REFERENCE.exec(reference) ?? [];
+    if (!name || !qualifier) return findRows(reference);
+    return findRows(reference) ?? findRows(qualifier.trim()) ?? findRows(name.trim());
+  };
+}

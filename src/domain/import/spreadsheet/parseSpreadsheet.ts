@@ -1,0 +1,98 @@
+import Papa from 'papaparse';
+import { MAX_IMPORT_ROWS } from '../../../config/limits';
+import { unescapeFormula } from '../../export/formulaEscaping';
+import type { ImportResult } from '../importErrors';
+import { matchHeader } from './columnHeaders';
+
+export interface SpreadsheetRow {
+  /** Counts from 1 and includes empty rows, as a spreadsheet app does. */
+  rowNumber: number;
+  cells: readonly string[];
+}
+
+export interface Spreadsheet {
+  header: SpreadsheetRow;
+  /** The non-empty rows below the header. */
+  rows: readonly SpreadsheetRow[];
+}
+
+interface ParsedRow extends SpreadsheetRow {
+  hasInvalidQuotes: boolean;
+}
+
+interface HeaderCandidate {
+  delimiter: string;
+  /** Index among the non-empty rows. */
+  rowIndex: number;
+  /** The number of distinct header kinds in the row. */
+  kindCount: number;
+  filledCellCount: number;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 64 * 1024;
+/** One recognized cell does not make a header, because "Manager" is also a job title. */
+const MIN_HEADER_KIND_COUNT = 2;
+
+/** Returns the first `maxRowCount` non-empty rows of `text`, whose lines must end in `\n`. */
+function parseRows(text: string, delimiter: string, maxRowCount: number): ParsedRow[] {
+  const rows: ParsedRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    // On Hermes, Papa's own newline detection takes seconds for a file of quoted cells.
+    newline: '\n',
+    step({ data, errors }, parser) {
+      rowNumber += 1;
+      const cells = data.map((cell) => unescapeFormula(cell.trim()).trim());
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasInvalidQuotes: errors.length > 0 });
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}
+
+function listHeaderCandidates(text: string): HeaderCandidate[] {
+  return DELIMITERS.flatMap((delimiter) =>
+    parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT).map(({ cells }, rowIndex) => ({
+      delimiter,
+      rowIndex,
+      kindCount: new Set(cells.flatMap((cell) => matchHeader(cell)?.kind ?? [])).size,
+      filledCellCount: cells.filter(Boolean).length,
+    })),
+  );
+}
+
+/**
+ * Finds the delimiter and the header row together: the pair with the most recognized column names. Without such a pair,
+ * the header is the first row that has several cells.
+ */
+function findHeader(text: string): HeaderCandidate | undefined {
+  const candidates = listHeaderCandidates(text);
+  const [recognizedRow] = candidates
+    .filter(({ kindCount }) => kindCount >= MIN_HEADER_KIND_COUNT)
+    .sort((left, right) => right.kindCount - left.kindCount);
+  const [firstMultiCellRow] = candidates
+    .filter(({ filledCellCount }) => filledCellCount > 1)
+    .sort((left, right) => left.rowIndex - right.rowIndex || right.filledCellCount - left.filledCellCount);
+  return recognizedRow ?? firstMultiCellRow ?? candidates[0];
+}
+
+/** Parses delimiter-separated `text`. Rows above the header, empty rows and repeats of the header are skipped. */
+export function parseSpreadsheet(text: string): ImportResult<{ spreadsheet: Spreadsheet }> {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const candidate = findHeader(normalizedText);
+  if (!candidate) return { ok: false, error: { code: 'noDataRows' } };
+
+  const maxRowCount = candidate.rowIndex + 1 + MAX_IMPORT_ROWS;
+  const allRows = parseRows(normalizedText, candidate.delimiter, maxRowCount + 1);
+  if (allRows.length > maxRowCount) return { ok: false, error: { code: 'tooManyRows' } };
+  const invalidRow = allRows.find((row) => row.hasInvalidQuotes);
+  if (invalidRow) return { ok: false, error: { code: 'invalidQuotes', rowNumber: invalidRow.rowNumber } };
+
+  const [header, ...bodyRows] = allRows.slice(candidate.rowIndex);
+  const rows = bodyRows.filter(({ cells }) => header?.cells.some((cell, index) => cell !== cells[index]));
+  if (!header || rows.length === 0) return { ok: false, error: { code: 'noDataRows' } };
+  return { ok: true, spreadsheet: { header, rows } };
+}
