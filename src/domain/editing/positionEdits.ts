@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { matchDepartmentColors } from '../formatting/departmentLegend';
 import type { Dataset } from '../records/dataset';
 import { POSITION_DEFAULTS } from '../records/defaults';
 import { listChildren, listSubtree } from '../records/positionTree';
@@ -87,6 +88,9 @@ export function updatePosition(
   if (error) return { ok: false, error };
 
   const builder = new ChangeSetBuilder(dataset, now);
+  if (fields.department !== undefined) {
+    builder.positions.update(positionId, { style: matchDepartmentColors(tree, position.style, fields.department) });
+  }
   builder.positions.update(positionId, otherFields);
   writeMove(builder, dataset, located, parentId);
   if (assignment) writeAssignment(builder, resolved, position, assignment, createId);

@@ -1,0 +1,43 @@
+import { getCenter, type Point, type Rect } from '../layout/geometry';
+import type { LayoutNode, TreeLayout } from '../layout/treeLayout';
+import { findNearestNode, findNode, listNodesInRect } from './hitTesting';
+
+function translateLayout({ nodes, bounds, metrics }: TreeLayout, offset: Point): TreeLayout {
+  const copies = new Map<LayoutNode, LayoutNode>();
+  const getCopy = (node: LayoutNode): LayoutNode => copies.get(node) ?? node;
+  // In reverse breadth-first order, children are copied before their parent.
+  for (const node of [...nodes].reverse()) {
+    const { position, x, y, children, isStacked } = node;
+    copies.set(node, { position, x: x + offset.x, y: y + offset.y, children: children.map(getCopy), isStacked });
+  }
+  return { nodes: nodes.map(getCopy), bounds: { ...bounds, x: bounds.x + offset.x, y: bounds.y + offset.y }, metrics };
+}
+
+function selectAnchor(
+  layout: TreeLayout,
+  previousLayout: TreeLayout,
+  visibleRect: Rect,
+  touchedId: string | null,
+): LayoutNode | undefined {
+  const touchedNode = listNodesInRect(previousLayout, visibleRect).find((node) => node.position.id === touchedId);
+  if (touchedNode && findNode(layout, touchedId)) return touchedNode;
+  const remainingIds = new Set(layout.nodes.map((node) => node.position.id));
+  const remainingNodes = previousLayout.nodes.filter((node) => remainingIds.has(node.position.id));
+  return findNearestNode(previousLayout, getCenter(visibleRect), remainingNodes);
+}
+
+/**
+ * Translates `layout` so that one card keeps its coordinates from `previousLayout`, and therefore stays still on the
+ * screen: `touchedId` if it is in `visibleRect`, or else the card nearest to that rectangle's center.
+ */
+export function anchorLayout(
+  layout: TreeLayout,
+  previousLayout: TreeLayout,
+  visibleRect: Rect,
+  touchedId: string | null,
+): TreeLayout {
+  const previousNode = selectAnchor(layout, previousLayout, visibleRect, touchedId);
+  const node = findNode(layout, previousNode?.position.id ?? null);
+  if (!previousNode || !node) return layout;
+  return translateLayout(layout, { x: previousNode.x - node.x, y: previousNode.y - node.y });
+}
