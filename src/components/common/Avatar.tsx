@@ -8,9 +8,11 @@ import { badgeStyles } from '../../styles/common/badges.styles';
 import { DIAGONAL } from './AccentGradient';
 import { Icon } from './Icon';
 
+export type AvatarPerson = PersonName & { id: string };
+
 interface AvatarProps {
   /** `undefined` draws the dashed avatar of an open position. */
-  person: (PersonName & { id: string }) | undefined;
+  person: AvatarPerson | undefined;
   size?: number;
 }
 

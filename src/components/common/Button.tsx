@@ -49,12 +49,12 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, is
   );
 }
 
-/** Places buttons side by side at equal widths. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+/** Places buttons side by side. `weights` gives their relative widths, which are equal by default. */
+export function ButtonRow({ weights, children }: { weights?: readonly number[]; children: ReactNode }): ReactElement {
   const styles = useStyles(buttonStyles);
   return (
     <View style={styles.buttonRow}>
-      {Children.map(children, (child) => child && <View style={styles.buttonRowItem}>{child}</View>)}
+      {Children.map(children, (child, index) => child && <View style={{ flex: weights?.[index] ?? 1 }}>{child}</View>)}
     </View>
   );
 }

@@ -12,15 +12,17 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Wraps `children` in a padded scroll view. Leave it off for content that scrolls by itself. */
   isScrollable?: boolean;
+  /** False for a screen that must not resize when the keyboard of a sheet above it opens. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isScrollable, children }: ScreenProps): ReactElement {
+export function Screen({ header, footer, isScrollable, avoidsKeyboard = true, children }: ScreenProps): ReactElement {
   const styles = useStyles(screenStyles);
   const insets = useSafeAreaInsets();
   const paddingBottom = footer ? GUTTER : GUTTER + insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.screen}>
       {header}
       <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
         {isScrollable ? (

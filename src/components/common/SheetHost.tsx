@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,6 +25,8 @@ function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactEleme
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const dismissSheet = useDismissSheet();
+  // The backdrop ignores presses while the sheet opens, so the second tap of a double tap does not dismiss it.
+  const [hasOpened, setHasOpened] = useState(false);
   return (
     <Modal
       isVisible={isOpen}
@@ -40,7 +42,8 @@ function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactEleme
       backdropTransitionInTiming={OPEN_DURATION_MS}
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
       useNativeDriver
-      onBackdropPress={dismissSheet}
+      onModalShow={() => setHasOpened(true)}
+      onBackdropPress={hasOpened ? dismissSheet : undefined}
       onBackButtonPress={dismissSheet}
       onModalHide={onHidden}
       style={styles.modal}

@@ -29,7 +29,6 @@ export const buttonStyles = defineStyles(({ colors }) => ({
   danger: { ...createSurfaceStyle(colors), backgroundColor: colors.dangerContainer, borderColor: colors.danger },
   label: { flexShrink: 1, textAlign: 'center' },
   buttonRow: { flexDirection: 'row', gap: 12 },
-  buttonRowItem: { flex: 1 },
   touchTarget: { ...CENTERED, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   round: {
     ...CENTERED,

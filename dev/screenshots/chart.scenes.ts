@@ -1,0 +1,116 @@
+import { test, type Page } from '@playwright/test';
+import { getCardCenter, liftCard, tapCard } from '../browser/chartPage';
+import { fillField, openChart, openPreview, tapButton } from '../browser/previewPage';
+import { captureScreen } from './capture';
+
+async function openSampleChart(page: Page): Promise<void> {
+  await openPreview(page, 'seed=sample');
+  await openChart(page, 'Harbor & Finch');
+  await tapButton(page, 'Got it');
+}
+
+test('chart and drag', async ({ page }) => {
+  await openSampleChart(page);
+  await tapButton(page, 'Outline');
+  for (const title of ['Head of Finance', 'Design Lead', 'Head of Sales']) await tapButton(page, `Collapse ${title}`);
+  await captureScreen(page, 'chart-outline');
+  await tapButton(page, 'Chart');
+  await captureScreen(page, 'chart');
+
+  const target = await getCardCenter(page, 'Head of Product');
+  const touch = await liftCard(page, 'Head of Sales');
+  await touch.moveTo([{ x: target.x + 40, y: target.y + 30 }]);
+  await captureScreen(page, 'chart-drag');
+  await touch.release();
+  await tapButton(page, 'Undo');
+
+  const rootTouch = await liftCard(page, 'Managing Director');
+  await rootTouch.moveTo([await getCardCenter(page, 'Head of Product')]);
+  await rootTouch.release();
+  await captureScreen(page, 'chart-drag-refused');
+});
+
+test('find and focus', async ({ page }) => {
+  await openSampleChart(page);
+  await tapButton(page, 'Find');
+  await fillField(page, 'Name, title or department', 'zz');
+  await captureScreen(page, 'chart-find-no-results');
+  await fillField(page, 'Name, title or department', 'eng');
+  await captureScreen(page, 'chart-find');
+  await tapButton(page, /^Engineering Manager/);
+  await captureScreen(page, 'chart-found');
+  await tapCard(page, 'Engineering Manager');
+  await tapButton(page, 'Focus on this branch');
+  await captureScreen(page, 'chart-focus');
+});
+
+test('format and summary', async ({ page }) => {
+  await openPreview(page, 'seed=30');
+  await openChart(page, 'Company of 30');
+  await captureScreen(page, 'chart-hint');
+  await tapButton(page, 'Got it');
+  await tapButton(page, 'Format');
+  await page.getByRole('radio', { name: 'By department' }).tap();
+  await page.getByRole('switch', { name: 'Compact layout' }).tap();
+  await captureScreen(page, 'chart-format');
+  await tapButton(page, 'Close');
+  await captureScreen(page, 'chart-compact');
+  await tapButton(page, 'More');
+  await captureScreen(page, 'chart-menu');
+  await tapButton(page, 'Summary');
+  await captureScreen(page, 'chart-summary');
+});
+
+test('large chart', async ({ page }) => {
+  await openPreview(page, 'seed=150');
+  await openChart(page, 'Company of 150');
+  await tapButton(page, 'Got it');
+  await captureScreen(page, 'chart-large');
+  await tapButton(page, 'Fit to screen');
+  await captureScreen(page, 'chart-large-overview');
+});
+
+test('long and non-Latin text', async ({ page }) => {
+  await openPreview(page, 'seed=edge-cases');
+  await tapButton(page, /^Open The International/);
+  await tapButton(page, 'Got it');
+  await captureScreen(page, 'chart-long-text');
+  await tapButton(page, 'Outline');
+  await captureScreen(page, 'chart-outline-long-text');
+  await tapButton(page, /^Deputy Director/);
+  await captureScreen(page, 'position-long-text');
+});
+
+test('empty chart', async ({ page }) => {
+  await openPreview(page);
+  await tapButton(page, 'Create organization');
+  await fillField(page, 'Name', 'Northside Clinic');
+  await tapButton(page, 'Create');
+  await captureScreen(page, 'chart-empty');
+  await tapButton(page, 'Add first position');
+  await captureScreen(page, 'position-new');
+  await tapButton(page, 'Assign person');
+  await captureScreen(page, 'position-assign-empty');
+});
+
+test('position sheet', async ({ page }) => {
+  await openSampleChart(page);
+  await tapButton(page, 'Outline');
+  await tapButton(page, /^Engineering Manager/);
+  await captureScreen(page, 'position');
+  await tapButton(page, /^Reports to/);
+  await captureScreen(page, 'position-reports-to');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Change');
+  await fillField(page, 'Search or type a new name', 'An');
+  await captureScreen(page, 'position-assign');
+  await tapButton(page, /^Aiden Clarke/);
+  await captureScreen(page, 'position-transfer');
+  await tapButton(page, 'Move here');
+  await page.getByRole('radio', { name: 'Blue', exact: true }).tap();
+  await captureScreen(page, 'position-formatting');
+  await tapButton(page, 'Delete position');
+  await captureScreen(page, 'position-delete');
+  await tapButton(page, 'Cancel');
+  await captureScreen(page, 'position-structure');
+});

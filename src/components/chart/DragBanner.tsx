@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorName } from '../../config/colorTokens';
+import { EDIT_ERROR_MESSAGES } from '../../domain/editing/editErrorMessages';
+import type { ActiveDrag } from '../../hooks/chart/useCardDrag';
+import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
+import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
+import { TOOLBAR_MARGIN } from '../../styles/chart/chartScreen.styles';
+import { formatCount } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+function describeDrag({ node, subtreeIds, target }: ActiveDrag): { icon: IconName; color: ColorName; message: string } {
+  if (!target)
+    return {
+      icon: 'gesture-tap-hold',
+      color: 'onSurfaceMuted',
+      message: 'Drop on the new manager, or on empty space to cancel',
+    };
+  if (subtreeIds.has(target.id))
+    return { icon: 'cancel', color: 'danger', message: EDIT_ERROR_MESSAGES.parentIsDescendant };
+  if (target.id === node.position.parentId)
+    return { icon: 'check', color: 'onSurfaceMuted', message: `Already reports to ${target.title}` };
+  return {
+    icon: 'arrow-right-bottom',
+    color: 'accent',
+    message: `Move ${formatCount(subtreeIds.size, 'position')} under ${target.title}`,
+  };
+}
+
+/** Says what a drop at the finger's current location would do. */
+export function DragBanner({ drag }: { drag: ActiveDrag }): ReactElement {
+  const { colors } = useAppTheme();
+  const styles = useStyles(chartCanvasStyles);
+  const insets = useSafeAreaInsets();
+  const { icon, color, message } = describeDrag(drag);
+  return (
+    <View style={[styles.dragBannerArea, { bottom: insets.bottom + TOOLBAR_MARGIN }]}>
+      <View style={[styles.dragBanner, { borderColor: colors[color] }]}>
+        <Icon name={icon} color={color} />
+        <AppText variant="label" numberOfLines={3} style={styles.dragMessage}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}

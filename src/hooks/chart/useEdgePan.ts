@@ -1,0 +1,33 @@
+import { useCallback, useEffect } from 'react';
+import { useFrameCallback, type FrameInfo, type SharedValue } from 'react-native-reanimated';
+import { getEdgePanSpeed } from '../../domain/chart/viewport';
+import type { Point } from '../../domain/layout/geometry';
+import type { Viewport } from './useViewport';
+
+/** Limits the jump after a dropped frame. */
+const MAX_FRAME_DURATION_MS = 50;
+
+/** While `isActive`, pans the chart on each frame in which `pointer` is near an edge of the viewport. */
+export function useEdgePan(
+  { size, getTransform, setTransform }: Viewport,
+  pointer: SharedValue<Point | null>,
+  isActive: boolean,
+): void {
+  const panOneFrame = useCallback(
+    (frame: FrameInfo) => {
+      'worklet';
+      const screenPoint = pointer.get();
+      if (!screenPoint) return;
+      const duration = Math.min(frame.timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
+      const { x, y, scale } = getTransform();
+      setTransform({
+        x: x + getEdgePanSpeed(screenPoint.x, size.width) * duration,
+        y: y + getEdgePanSpeed(screenPoint.y, size.height) * duration,
+        scale,
+      });
+    },
+    [size, getTransform, setTransform, pointer],
+  );
+  const frameCallback = useFrameCallback(panOneFrame, false);
+  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+}

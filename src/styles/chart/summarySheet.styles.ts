@@ -1,0 +1,17 @@
+import { ROW } from '../metrics';
+import { defineStyles } from '../theme';
+
+export const summarySheetStyles = defineStyles(({ colors }) => ({
+  department: { gap: 7, paddingHorizontal: 14, paddingVertical: 11 },
+  labels: { ...ROW, gap: 12 },
+  name: { flex: 1 },
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: 4,
+    backgroundColor: colors.surfaceVariant,
+  },
+  filledBar: { backgroundColor: colors.accent },
+  openBar: { backgroundColor: colors.warningOutline },
+}));
