@@ -7,6 +7,7 @@ import { browserFilePicker } from '../fakes/browserFilePicker';
 import { browserLinkOpener } from '../fakes/browserLinkOpener';
 import { browserMailComposer } from '../fakes/browserMailComposer';
 import { createPreviewContactSource } from '../fakes/previewContactSource';
+import { createPreviewSyncProvider } from './createPreviewSyncProvider';
 import { openPreviewConnection } from './openPreviewConnection';
 
 /** Returns real SQLite and AsyncStorage, and fakes for what a browser lacks. `parameters` selects their states. */
@@ -25,6 +26,6 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     fileExporter: browserFileExporter,
     mailComposer: browserMailComposer,
     deviceEvents,
-    syncProvider: null,
+    syncProvider: createPreviewSyncProvider(parameters.get('dropbox')),
   };
 }

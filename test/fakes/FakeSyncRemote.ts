@@ -49,7 +49,8 @@ export class FakeSyncRemote implements SyncRemote {
 
   async listRevisions() {
     await this.receiveRequest('listRevisions');
-    return this.versions.map(({ rev, text }) => ({ rev, createdAt: NOW, byteCount: text.length })).reverse();
+    const revisions = this.versions.map(({ rev, text }) => ({ rev, createdAt: NOW, byteCount: text.length }));
+    return { revisions: revisions.reverse(), hasMore: false };
   }
 
   async getRevision(rev: string) {

@@ -1,7 +1,9 @@
-import type { CollectionName, Dataset, RecordLists } from '../records/dataset';
+import type { ImportedRecords } from '../import/parseJsonImport';
+import type { Dataset, RecordLists } from '../records/dataset';
 import { resolveDataset } from '../records/resolveDataset';
 
-export type RecordCounts = Readonly<Record<CollectionName, number>>;
+/** A backup file can omit private keys, and a revision can hold tombstones and cycles. */
+export type BackupRecords = ImportedRecords;
 
 /** The event before which a snapshot was taken. `daily` is the first edit of a day. */
 export type SnapshotReason = 'daily' | 'import' | 'restore' | 'merge';
@@ -12,7 +14,7 @@ export interface Snapshot {
   reason: SnapshotReason;
   /** Milliseconds since the epoch. */
   createdAt: number;
-  counts: RecordCounts;
+  positionCount: number;
 }
 
 /** Describes one version of the remote file. */
@@ -21,6 +23,12 @@ export interface Revision {
   /** Milliseconds since the epoch. */
   createdAt: number;
   byteCount: number;
+}
+
+export interface RevisionPage {
+  /** Newest first. */
+  revisions: readonly Revision[];
+  hasMore: boolean;
 }
 
 /** Lists the records that users see: no tombstone, no cycle and no dangling reference. */
@@ -35,12 +43,4 @@ export function listResolvedRecords(dataset: Dataset): RecordLists {
 
 export function hasLiveRecords({ organizations, people }: Dataset): boolean {
   return [...organizations.values(), ...people.values()].some(({ deleted }) => !deleted);
-}
-
-export function countRecords(records: Readonly<Record<CollectionName, readonly unknown[]>>): RecordCounts {
-  return {
-    organizations: records.organizations.length,
-    positions: records.positions.length,
-    people: records.people.length,
-  };
 }

@@ -1,12 +1,34 @@
 import dayjs from 'dayjs';
-import type { SnapshotReason } from '../../domain/backup/backup';
+import type { BackupRecords, RevisionPage, Snapshot, SnapshotReason } from '../../domain/backup/backup';
+import { restoreBackup } from '../../domain/backup/restoreBackup';
 import { hasContentChange, type ChangeSet } from '../../domain/editing/changeSet';
 import type { EditContext } from '../../domain/editing/edit';
+import type { ImportResult } from '../../domain/import/importErrors';
 import type { Dataset } from '../../domain/records/dataset';
+import { parseDocument } from '../../domain/records/document';
+import type { SyncRemote } from '../sync/SyncProvider';
 import type { SyncDependencies, SyncService } from '../sync/SyncService';
-import { readSnapshots, writeSnapshot } from './snapshotRepository';
+import { readSnapshotDocument, readSnapshots, writeSnapshot } from './snapshotRepository';
 
 type ComputeChangeSet = (dataset: Dataset, context: EditContext) => ChangeSet;
+
+/** `null` if the backup no longer exists. */
+export type BackupResult = ImportResult<{ records: BackupRecords }> | null;
+
+function parseBackup(text: string | undefined): BackupResult {
+  if (text === undefined) return null;
+  const result = parseDocument(text);
+  if (!result.ok) return result;
+  const { organizations, positions, people } = result.dataset;
+  return {
+    ok: true,
+    records: {
+      organizations: [...organizations.values()],
+      positions: [...positions.values()],
+      people: [...people.values()],
+    },
+  };
+}
 
 /** Takes snapshots, reads backups, and applies the changes that a snapshot must precede. */
 export class BackupService {
@@ -34,6 +56,35 @@ export class BackupService {
   /** Commits a JSON import together with a snapshot. Rejects, with nothing changed, if the write fails. */
   applyImport(computeChangeSet: ComputeChangeSet): Promise<ChangeSet> {
     return this.applyChangeWithSnapshot('import', computeChangeSet);
+  }
+
+  /** Commits a restore together with a snapshot. Rejects, with nothing changed, if the write fails. */
+  applyRestore(backup: BackupRecords): Promise<ChangeSet> {
+    return this.applyChangeWithSnapshot('restore', (dataset, { now }) => restoreBackup(dataset, backup, now));
+  }
+
+  listSnapshots(): Promise<Snapshot[]> {
+    return this.dependencies.database.runTransaction(readSnapshots);
+  }
+
+  async readSnapshot(id: number): Promise<BackupResult> {
+    const { database } = this.dependencies;
+    return parseBackup(await database.runTransaction((connection) => readSnapshotDocument(connection, id)));
+  }
+
+  listRevisions(beforeRev?: string): Promise<RevisionPage> {
+    return this.getRemote().listRevisions(beforeRev);
+  }
+
+  async readRevision(rev: string): Promise<BackupResult> {
+    const file = await this.getRemote().getRevision(rev);
+    return parseBackup(file?.text);
+  }
+
+  private getRemote(): SyncRemote {
+    const { provider } = this.dependencies;
+    if (!provider) throw new Error('Revisions are unavailable: provider is null');
+    return provider.remote;
   }
 
   private async applyChangeWithSnapshot(

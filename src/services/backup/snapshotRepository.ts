@@ -1,11 +1,4 @@
-import {
-  countRecords,
-  hasLiveRecords,
-  listResolvedRecords,
-  type RecordCounts,
-  type Snapshot,
-  type SnapshotReason,
-} from '../../domain/backup/backup';
+import { hasLiveRecords, listResolvedRecords, type Snapshot, type SnapshotReason } from '../../domain/backup/backup';
 import type { Dataset } from '../../domain/records/dataset';
 import { serializeDocument } from '../../domain/records/document';
 import type { SqlConnection } from '../storage/SqlConnection';
@@ -22,12 +15,10 @@ export async function writeSnapshot(
 ): Promise<void> {
   if (!hasLiveRecords(dataset)) return;
   const records = listResolvedRecords(dataset);
-  await connection.runAsync('INSERT INTO snapshots (reason, created_at, counts, document) VALUES (?, ?, ?, ?)', [
-    reason,
-    now,
-    JSON.stringify(countRecords(records)),
-    serializeDocument(records),
-  ]);
+  await connection.runAsync(
+    'INSERT INTO snapshots (reason, created_at, position_count, document) VALUES (?, ?, ?, ?)',
+    [reason, now, records.positions.length, serializeDocument(records)],
+  );
   await connection.runAsync(
     'DELETE FROM snapshots WHERE id IN (SELECT id FROM snapshots WHERE reason = ? ORDER BY id DESC LIMIT -1 OFFSET ?)',
     [reason, MAX_SNAPSHOT_COUNTS[reason]],
@@ -35,12 +26,11 @@ export async function writeSnapshot(
 }
 
 /** Lists the snapshots, newest first. */
-export async function readSnapshots(connection: SqlConnection): Promise<Snapshot[]> {
-  const rows = await connection.getAllAsync<Omit<Snapshot, 'counts'> & { counts: string }>(
-    'SELECT id, reason, created_at AS createdAt, counts FROM snapshots ORDER BY id DESC',
+export function readSnapshots(connection: SqlConnection): Promise<Snapshot[]> {
+  return connection.getAllAsync<Snapshot>(
+    'SELECT id, reason, created_at AS createdAt, position_count AS positionCount FROM snapshots ORDER BY id DESC',
     [],
   );
-  return rows.map((row) => ({ ...row, counts: JSON.parse(row.counts) as RecordCounts }));
 }
 
 /** Resolves with `undefined` if the snapshot has been evicted. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DROPBOX_API_URL, DROPBOX_CONTENT_URL, DROPBOX_FILE_PATH } from '../../config/dropbox';
-import type { Revision } from '../../domain/backup/backup';
+import type { RevisionPage } from '../../domain/backup/backup';
 import { parseTimestamp } from '../../domain/records/timestamps';
 import { SyncError } from '../sync/SyncError';
 import type { RemoteFile, SyncRemote } from '../sync/SyncProvider';
@@ -14,13 +14,12 @@ import {
   type DropboxResponse,
 } from './dropboxResponse';
 
-/** The largest `limit` that `list_revisions` accepts. */
-const MAX_REVISION_COUNT = 100;
+const REVISION_PAGE_SIZE = 25;
 
 const metadataSchema = z.object({ rev: z.string(), size: z.number(), server_modified: z.string() });
 /** The metadata of a directory has no `rev`. */
 const entrySchema = metadataSchema.partial();
-const revisionListSchema = z.object({ entries: z.array(metadataSchema) });
+const revisionListSchema = z.object({ entries: z.array(metadataSchema), has_more: z.boolean() });
 
 function isNotFound(response: DropboxResponse): boolean {
   return getErrorTag(response) === 'path/not_found';
@@ -58,15 +57,17 @@ export class DropboxRemote implements SyncRemote {
     return isNotFound(response) ? null : (parseResult(response, entrySchema).rev ?? null);
   }
 
-  async listRevisions(): Promise<Revision[]> {
-    const argument = { path: DROPBOX_FILE_PATH, mode: 'path', limit: MAX_REVISION_COUNT };
+  async listRevisions(beforeRev?: string): Promise<RevisionPage> {
+    const argument = { path: DROPBOX_FILE_PATH, mode: 'path', limit: REVISION_PAGE_SIZE, before_rev: beforeRev };
     const response = await this.callRoute('list_revisions', argument);
-    if (isNotFound(response)) return [];
-    return parseResult(response, revisionListSchema).entries.map((entry) => ({
+    if (isNotFound(response)) return { revisions: [], hasMore: false };
+    const result = parseResult(response, revisionListSchema);
+    const revisions = result.entries.map((entry) => ({
       rev: entry.rev,
       createdAt: parseTimestamp(entry.server_modified),
       byteCount: entry.size,
     }));
+    return { revisions, hasMore: result.has_more };
   }
 
   getRevision(rev: string): Promise<RemoteFile | null> {

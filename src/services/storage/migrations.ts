@@ -11,7 +11,7 @@ const MIGRATIONS: readonly string[] = [
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     reason TEXT NOT NULL,
     created_at INTEGER NOT NULL,
-    counts TEXT NOT NULL,
+    position_count INTEGER NOT NULL,
     document TEXT NOT NULL
   ) STRICT;
   `,

@@ -1,4 +1,4 @@
-import type { Revision } from '../../domain/backup/backup';
+import type { RevisionPage } from '../../domain/backup/backup';
 
 export interface RemoteFile {
   text: string;
@@ -16,8 +16,8 @@ export interface SyncRemote {
   put(text: string, rev: string | null): Promise<string | null>;
   /** Reads the current rev without the content. Resolves with `null` if the file does not exist. */
   getLatestRev(): Promise<string | null>;
-  /** Lists the retained versions, newest first. */
-  listRevisions(): Promise<Revision[]>;
+  /** Lists the newest retained versions, or those that precede `beforeRev`. */
+  listRevisions(beforeRev?: string): Promise<RevisionPage>;
   /** Resolves with `null` if the version `rev` is no longer retained. */
   getRevision(rev: string): Promise<RemoteFile | null>;
 }
