@@ -77,7 +77,7 @@ export function PeopleScreen(): ReactElement {
             label="Add as a new person"
             icon="plus"
             variant="secondary"
-            onPress={() => openSheet(<PersonFormSheet initialName={query} onCreated={() => setQuery('')} />)}
+            onPress={() => openSheet(<PersonFormSheet initialName={query} />)}
           />
         </EmptyState>
       ) : (

@@ -46,6 +46,17 @@ describe('people list', () => {
     expect(screen.getByLabelText('Sam Reyes, No position')).toBeOnTheScreen();
   });
 
+  test('an earlier search does not hide a new person', async () => {
+    await renderPeopleTab(buildDataset({ people: PEOPLE }));
+    await fillField('Search people', 'Zoe');
+    await pressButton('New person');
+    await fillField('First name', 'Sam');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Sam, No position')).toBeOnTheScreen();
+  });
+
   test('a list of 5,000 people mounts fewer than 50 rows', async () => {
     await renderPeopleTab(buildDataset({ people: Array.from({ length: 5000 }, () => buildPerson()) }));
 

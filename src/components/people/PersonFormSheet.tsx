@@ -14,7 +14,7 @@ interface FieldDefinition extends TextInputProps {
 const FIELDS: readonly FieldDefinition[] = [
   { name: 'firstName', label: 'First name', autoCapitalize: 'words', autoCorrect: false },
   { name: 'lastName', label: 'Last name', autoCapitalize: 'words', autoCorrect: false },
-  { name: 'jobNote', label: 'Job note', autoCapitalize: 'sentences', placeholder: 'What they do' },
+  { name: 'jobNote', label: 'Job note', autoCapitalize: 'sentences' },
   { name: 'email', label: 'Email', keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },
   { name: 'phone', label: 'Phone', keyboardType: 'phone-pad' },
 ];

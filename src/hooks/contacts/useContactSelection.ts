@@ -12,7 +12,7 @@ import { useEdits } from '../common/useEdits';
 import { useServices } from '../common/useSession';
 import { useSetting } from '../common/useSetting';
 import { useStackNavigation } from '../common/useStackNavigation';
-import { useSelectedIds } from '../people/useSelectedIds';
+import { useSelectedIds } from './useSelectedIds';
 
 interface ContactSelection {
   query: string;

@@ -17,6 +17,14 @@ export function usePeopleList(): PeopleList {
   const people = useDataset((resolved) => resolved.people);
   const positionsByPersonId = useDataset(groupPositionsByPersonId);
   const [query, setQuery] = useState('');
+
+  // An earlier query would hide a person who has just been added, imported or restored.
+  const [previousPersonCount, setPreviousPersonCount] = useState(people.size);
+  if (people.size !== previousPersonCount) {
+    setPreviousPersonCount(people.size);
+    if (people.size > previousPersonCount) setQuery('');
+  }
+
   const matches = useMemo(() => searchPeople(people, query), [people, query]);
   return {
     personCount: people.size,

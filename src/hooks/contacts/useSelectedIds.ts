@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 interface SelectedIds {
-  /** In the order of selection. */
   selectedIds: ReadonlySet<string>;
   setSelected: (ids: readonly string[], isSelected: boolean) => void;
 }
