@@ -5,6 +5,7 @@ import { getHolder, type PeopleById } from '../records/resolveDataset';
 import type { Position } from '../records/schemas';
 import { CHART_BOLD_FONT, CHART_FONT, CARD_LINE_HEIGHT, CARD_TEXT_GAP } from './chartMetrics';
 import type { Font } from './drawing';
+import { findMaximum } from './findMaximum';
 import { measureLongestWord, wrapText } from './textLayout';
 
 const MAX_CARD_WIDTH = 220;
@@ -30,10 +31,6 @@ function countLines({ titleLines, holderLines }: CardText): number {
 /** The print fonts have two weights and the title always uses the heavier one, so the bold style applies to the name. */
 function getHolderFont(position: Position): Font {
   return position.style.bold ? CHART_BOLD_FONT : CHART_FONT;
-}
-
-function findMaximum(positions: readonly Position[], getValue: (position: Position) => number): number {
-  return positions.reduce((maximum, position) => Math.max(maximum, getValue(position)), 0);
 }
 
 /** Wraps the text of cards and sizes them to hold all of it. Results are cached, as pagination tries many layouts. */

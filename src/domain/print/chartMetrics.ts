@@ -4,12 +4,15 @@ import type { Font } from './drawing';
 
 const MIN_FONT_POINTS = 6;
 const MAX_FONT_POINTS = 13;
+const MAX_MULTI_PAGE_FONT_POINTS = 9;
 
 export const CHART_FONT: Font = { size: 10, weight: 'normal' };
 export const CHART_BOLD_FONT: Font = { ...CHART_FONT, weight: 'bold' };
 
 export const MIN_SCALE = MIN_FONT_POINTS / CHART_FONT.size;
 export const MAX_SCALE = MAX_FONT_POINTS / CHART_FONT.size;
+/** Keeps the pages of one chart at a similar scale. */
+export const MAX_MULTI_PAGE_SCALE = MAX_MULTI_PAGE_FONT_POINTS / CHART_FONT.size;
 
 export const CARD_LINE_HEIGHT = 11.5;
 /** Distance between the title and the name. */
@@ -18,6 +21,6 @@ export const CARD_TEXT_GAP = 2;
 export const CHART_SPACING = { siblingGap: 10, levelGap: 28, stackGap: 8, stackIndent: 7, connectorRadius: 5 };
 
 /** Space above and below a section for the badges that lie across the edges of its cards. */
-export const BADGE_OVERHANG = 8;
+export const BADGE_OVERHANG = 9;
 /** Additional space above a section that has a "From page n" reference. */
-export const SOURCE_REFERENCE_HEIGHT = 12;
+export const SOURCE_REFERENCE_HEIGHT = 10;

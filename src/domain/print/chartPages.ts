@@ -1,8 +1,10 @@
 import type { PageSizeName } from '../../config/pageSizes';
+import { listLegendEntries } from '../formatting/departmentLegend';
 import type { PositionTree } from '../records/positionTree';
 import type { PeopleById } from '../records/resolveDataset';
 import { CardTextMeasurer } from './CardTextMeasurer';
 import type { GroupShape, PageDrawing } from './drawing';
+import { drawLegend } from './drawLegend';
 import { drawSection, type CardDrawingOptions } from './drawSection';
 import { packSections, type PackedPage } from './packSections';
 import { getPageFormat, type PageFormat } from './pageFormat';
@@ -28,6 +30,7 @@ export interface ChartPages {
 
 interface Pagination extends Omit<ChartPages, 'pages'> {
   pages: PackedPage[];
+  legend: PageDrawing;
   continuationCount: number;
   minScale: number;
 }
@@ -38,15 +41,17 @@ function paginateChart(
   format: PageFormat,
   isCompact: boolean,
 ): Pagination {
-  const area = getContentArea(format);
+  const contentArea = getContentArea(format);
+  const legend = drawLegend(listLegendEntries(tree), contentArea);
+  const area = { ...contentArea, height: contentArea.height - legend.height };
   const sections = splitIntoSections({ tree, area, measurer, isCompact });
   const pages = packSections(sections, area);
   const continuationCount = sections.filter((section) => section.source).length;
   const minScale = pages.reduce((scale, page) => Math.min(scale, page.scale), Infinity);
-  return { format, isCompact, pages, continuationCount, minScale };
+  return { format, isCompact, pages, legend: legend.drawing, continuationCount, minScale };
 }
 
-/** Prefers fewer pages, then fewer continuations, then larger text, then landscape. */
+/** Prefers fewer continuations, then fewer pages, then larger text, then landscape. */
 function paginateInBestOrientation(
   tree: PositionTree,
   measurer: CardTextMeasurer,
@@ -56,8 +61,8 @@ function paginateInBestOrientation(
   const landscape = paginateChart(tree, measurer, getPageFormat(pageSize, 'landscape'), isCompact);
   const portrait = paginateChart(tree, measurer, getPageFormat(pageSize, 'portrait'), isCompact);
   const order =
-    portrait.pages.length - landscape.pages.length ||
     portrait.continuationCount - landscape.continuationCount ||
+    portrait.pages.length - landscape.pages.length ||
     landscape.minScale - portrait.minScale;
   return order < 0 ? portrait : landscape;
 }
@@ -75,15 +80,15 @@ function selectPagination(tree: PositionTree, measurer: CardTextMeasurer, option
 export function drawChartPages(tree: PositionTree, people: PeopleById, options: ChartPageOptions): ChartPages {
   const { highlightOpen, marks, firstPageNumber = 1 } = options;
   const measurer = new CardTextMeasurer(people);
-  const { format, isCompact, pages } = selectPagination(tree, measurer, options);
+  const { format, isCompact, pages, legend } = selectPagination(tree, measurer, options);
   const references = buildPageReferences(pages, firstPageNumber);
 
-  function drawPage({ scale, placements }: PackedPage): PageDrawing {
+  function drawSections({ scale, placements }: PackedPage): PageDrawing {
     return placements.map(({ section, origin }): GroupShape => {
       const shapes = drawSection(section, references.get(section), { measurer, highlightOpen, marks });
       return { type: 'group', ...origin, scale, shapes };
     });
   }
 
-  return { format, isCompact, pages: pages.map(drawPage) };
+  return { format, isCompact, pages: pages.map((page) => [...drawSections(page), ...legend]) };
 }

@@ -29,6 +29,8 @@ export interface CardDrawingOptions {
 const CARD_RADIUS = 7;
 const LINE_WIDTH = 1;
 const OPEN_DASH_ARRAY = '4 2.5';
+/** Keeps the badge on a card's bottom edge clear of the name. */
+const CONTINUATION_BADGE_OFFSET = 2;
 
 /** The screen's outline color is too faint on white paper, so default cards are outlined like the connectors. */
 const CARD_COLORS = { ...LIGHT_COLORS, outline: LIGHT_COLORS.connector };
@@ -69,7 +71,7 @@ function drawSourceReference(label: string, card: Rect): PrimitiveShape[] {
 
 function drawContinuationReference(label: string, card: Rect): PrimitiveShape[] {
   const badge = { label, color: LIGHT_COLORS.accent, fill: LIGHT_COLORS.accentContainer };
-  return drawBadge(badge, { x: getCenter(card).x, y: card.y + card.height }, CHART_FONT);
+  return drawBadge(badge, { x: getCenter(card).x, y: card.y + card.height + CONTINUATION_BADGE_OFFSET }, CHART_FONT);
 }
 
 /** Draws the connectors, cards and page references of `section` in chart units. */

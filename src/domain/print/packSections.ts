@@ -1,5 +1,5 @@
 import type { Point, Rect, Size } from '../layout/geometry';
-import { BADGE_OVERHANG, MAX_SCALE, MIN_SCALE, SOURCE_REFERENCE_HEIGHT } from './chartMetrics';
+import { BADGE_OVERHANG, MAX_MULTI_PAGE_SCALE, MAX_SCALE, MIN_SCALE, SOURCE_REFERENCE_HEIGHT } from './chartMetrics';
 import type { Section } from './splitIntoSections';
 
 const COLUMN_GAP = 28;
@@ -55,16 +55,16 @@ function fitsArea(sections: readonly Section[], area: Size, scale: number): bool
   return getTotalHeight(rows) * scale <= area.height && rows.every((row) => row.width * scale <= area.width);
 }
 
-function findLargestScale(sections: readonly Section[], area: Size): number {
-  for (let scale = MAX_SCALE; scale > MIN_SCALE; scale -= SCALE_STEP) {
+function findLargestScale(sections: readonly Section[], area: Size, maxScale: number): number {
+  for (let scale = maxScale; scale > MIN_SCALE; scale -= SCALE_STEP) {
     if (fitsArea(sections, area, scale)) return scale;
   }
   return MIN_SCALE;
 }
 
 /** Arranges the sections of one page in centered rows, as large as they fit. */
-function arrangePage(sections: readonly Section[], area: Rect): PackedPage {
-  const scale = findLargestScale(sections, area);
+function arrangePage(sections: readonly Section[], area: Rect, maxScale: number): PackedPage {
+  const scale = findLargestScale(sections, area, maxScale);
   const rows = wrapIntoRows(sections, area.width / scale);
   const placements = [];
   let y = area.y + (area.height - getTotalHeight(rows) * scale) * TOP_SPACE_RATIO;
@@ -88,5 +88,6 @@ export function packSections(sections: readonly Section[], area: Rect): PackedPa
     if (page && fitsArea([...page, section], area, MIN_SCALE)) page.push(section);
     else pages.push([section]);
   }
-  return pages.map((page) => arrangePage(page, area));
+  const maxScale = pages.length > 1 ? MAX_MULTI_PAGE_SCALE : MAX_SCALE;
+  return pages.map((page) => arrangePage(page, area, maxScale));
 }

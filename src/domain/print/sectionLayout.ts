@@ -1,9 +1,10 @@
 import type { Size } from '../layout/geometry';
-import { computeTreeLayout, type TreeLayout } from '../layout/treeLayout';
+import { computeTreeLayout, type LayoutNode, type TreeLayout } from '../layout/treeLayout';
 import { createPositionTree, listChildren, type PositionTree } from '../records/positionTree';
 import type { Position } from '../records/schemas';
 import type { CardTextMeasurer } from './CardTextMeasurer';
 import { BADGE_OVERHANG, CHART_SPACING, MAX_SCALE, MIN_SCALE, SOURCE_REFERENCE_HEIGHT } from './chartMetrics';
+import { findMaximum } from './findMaximum';
 
 export interface SectionContext {
   /** The whole chart. */
@@ -32,6 +33,17 @@ function getFittingScale({ bounds }: TreeLayout, area: Size): number {
   return Math.min(MAX_SCALE, area.width / bounds.width, area.height / height);
 }
 
+/** Removes the nodes of `placeholders` and their connectors from `layout`. The other nodes keep their coordinates. */
+function omitPlaceholders(layout: TreeLayout, placeholders: ReadonlySet<Position>): TreeLayout {
+  if (placeholders.size === 0) return layout;
+  const isCard = (node: LayoutNode): boolean => !placeholders.has(node.position);
+  const nodes = layout.nodes
+    .filter(isCard)
+    .map((node) => (node.children.every(isCard) ? node : { ...node, children: [] }));
+  const height = findMaximum(nodes, (node) => node.y) + layout.metrics.cardHeight;
+  return { ...layout, nodes, bounds: { ...layout.bounds, height } };
+}
+
 /**
  * Lays out `root` with `descendants` in the way that prints largest. Returns `undefined` if no layout fits one page at
  * `MIN_SCALE`.
@@ -43,16 +55,13 @@ export function fitSectionLayout(
 ): SectionLayout | undefined {
   const positions = [root, ...descendants];
   const parentIds = new Set(descendants.map(({ parentId }) => parentId));
-  const isExpanded = ({ id }: Position): boolean => parentIds.has(id);
-  const continuedManagers = descendants.filter(
-    (position) => tree.childrenByParentId.has(position.id) && !isExpanded(position),
-  );
+  const continuedManagers = descendants.filter(({ id }) => tree.childrenByParentId.has(id) && !parentIds.has(id));
 
-  // The layout stacks only positions without reports, so one collapsed report keeps a manager out of the stacks.
-  const collapsedReports = stacksContinuedManagers
-    ? []
-    : continuedManagers.flatMap(({ id }) => listChildren(tree, id).slice(0, 1));
-  const sectionTree = createPositionTree([...positions, ...collapsedReports]);
+  // A placeholder report keeps a continued manager out of the stacks, and other teams out of the space below the card.
+  const placeholders = new Set(
+    stacksContinuedManagers ? [] : continuedManagers.flatMap(({ id }) => listChildren(tree, id).slice(0, 1)),
+  );
+  const sectionTree = createPositionTree([...positions, ...placeholders]);
 
   const { width: cardWidth, height: cardHeight } = measurer.measureCardSize(positions);
   const hasStackedReferences = stacksContinuedManagers && continuedManagers.length > 0;
@@ -60,7 +69,9 @@ export function fitSectionLayout(
   const metrics = { ...CHART_SPACING, cardWidth, cardHeight, stackGap };
 
   const layout = (isCompact ? STACK_SIZES : [undefined])
-    .map((maxStackSize) => computeTreeLayout(sectionTree, { metrics, rootId: root.id, isExpanded, maxStackSize }))
+    .map((maxStackSize) =>
+      omitPlaceholders(computeTreeLayout(sectionTree, { metrics, rootId: root.id, maxStackSize }), placeholders),
+    )
     .reduce((best, candidate) => (getFittingScale(candidate, area) > getFittingScale(best, area) ? candidate : best));
   return getFittingScale(layout, area) >= MIN_SCALE ? { layout, descendants, continuedManagers } : undefined;
 }

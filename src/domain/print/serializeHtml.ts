@@ -1,7 +1,7 @@
 import type { PageDrawing, Shape, Stroke } from './drawing';
 import type { PageFormat } from './pageFormat';
 import type { PrintDocument } from './printDocument';
-import { normalizeText, PRINT_FONT_FAMILIES } from './textLayout';
+import { normalizeText, PRINT_FONT_FAMILY } from './textLayout';
 
 /** The drawing is shorter than the paper, so that rounding in a print engine cannot add a blank page. */
 const DRAWING_HEIGHT_RATIO = 0.98;
@@ -62,7 +62,7 @@ export function serializeHtml({ title, format, pages }: PrintDocument): string {
 <title>${escapeMarkup(normalizeText(title))}</title>
 <style>
 @page { size: ${format.width}pt ${format.height}pt; margin: 0; }
-body { margin: 0; font-family: ${PRINT_FONT_FAMILIES.join(', ')}; font-variant-ligatures: no-common-ligatures; }
+body { margin: 0; font-family: ${PRINT_FONT_FAMILY}; font-variant-ligatures: no-common-ligatures; }
 svg { display: block; width: 100%; height: auto; break-inside: avoid; text-rendering: geometricPrecision; }
 svg + svg { break-before: page; }
 text { unicode-bidi: plaintext; }

@@ -1,7 +1,8 @@
 import type { Font } from './drawing';
+import { findMaximum } from './findMaximum';
 
 /** Helvetica and Arial have the same advance widths, and Android substitutes Roboto, which is close to them. */
-export const PRINT_FONT_FAMILIES = ['Helvetica', 'Arial', 'sans-serif'] as const;
+export const PRINT_FONT_FAMILY = 'Helvetica, Arial, sans-serif';
 
 /** Helvetica's advance widths in em, rounded up. */
 const WIDTH_CLASSES = [
@@ -59,7 +60,7 @@ function splitIntoWords(text: string): string[] {
 
 /** Returns the smallest width at which `wrapText` breaks no word of `text`. */
 export function measureLongestWord(text: string, font: Font): number {
-  return splitIntoWords(text).reduce((width, word) => Math.max(width, measureText(word.trimEnd(), font)), 0);
+  return findMaximum(splitIntoWords(text), (word) => measureText(word.trimEnd(), font));
 }
 
 /** Breaks `text` into lines of at most `maxWidth`. A wider word breaks between characters, so no text is dropped. */

@@ -15,7 +15,7 @@ export interface MailComposer {
 
 export const deviceMailComposer: MailComposer = {
   async composeMail({ attachment, ...fields }) {
-    // Android reports a missing mail account only by rejecting `composeAsync`.
+    // `composeAsync` can reject although `isAvailableAsync` is true: Android checks only that a mail app is installed.
     try {
       if (!(await isAvailableAsync())) return false;
       await composeAsync({ ...fields, attachments: attachment ? [attachment.uri] : [] });
