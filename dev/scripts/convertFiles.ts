@@ -12,11 +12,13 @@ import { parsePreview } from '../../src/domain/import/spreadsheet/importPreview'
 import { importSpreadsheet, proposeOrganizationName } from '../../src/domain/import/spreadsheet/importSpreadsheet';
 import { describeRowIssue } from '../../src/domain/import/spreadsheet/rowIssues';
 import { mergeDatasets } from '../../src/domain/merge/mergeDatasets';
+import { buildChartDocument } from '../../src/domain/print/chartDocument';
+import { serializeHtml } from '../../src/domain/print/serializeHtml';
 import { createDataset, type Dataset } from '../../src/domain/records/dataset';
 import { getTree, resolveDataset, type ResolvedDataset } from '../../src/domain/records/resolveDataset';
 import { createRandom } from '../sample-data/random';
 
-export const OUTPUT_FORMATS = ['json', 'csv'] as const;
+export const OUTPUT_FORMATS = ['json', 'csv', 'html'] as const;
 
 interface ConvertOptions {
   format: (typeof OUTPUT_FORMATS)[number];
@@ -76,5 +78,6 @@ export async function convertFiles(files: readonly PickedFile[], options: Conver
   const resolved = resolveDataset(dataset);
   if (options.format === 'json') return `${serializeBackup(resolved)}\n`;
   const content = selectOrganization(resolved, options.organizationName);
-  return serializeOrganizationCsv(content.tree, content.people);
+  if (options.format === 'csv') return serializeOrganizationCsv(content.tree, content.people);
+  return serializeHtml(buildChartDocument(content, { printedAt: options.now }));
 }

@@ -75,6 +75,20 @@ test('a failure of the file picker is shown', async () => {
   expect(screen.getByText(/^This file couldn't be opened/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['acme.json', serializeDataset(buildDataset({ positions: [buildPosition()] })), ['Import a file']],
+  ['staff.csv', STAFF_CSV, ['Import a file', 'Import 3 positions']],
+])('a failed write of %s is shown and stores nothing', async (name, content, buttonLabels) => {
+  const { services, readStoredData } = await renderApp();
+  services.filePicker.setNextFile(name, content);
+  services.connection.shouldFail = (sql) => sql === 'COMMIT';
+
+  for (const label of buttonLabels) await pressButton(label);
+
+  expect(screen.getByText(/^Couldn't save, so nothing was changed/)).toBeOnTheScreen();
+  expect((await readStoredData()).organizations.size).toBe(0);
+});
+
 describe('a spreadsheet', () => {
   test('is previewed before anything is written', async () => {
     const { readStoredData } = await pickFile('staff.csv', STAFF_CSV);

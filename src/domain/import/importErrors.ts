@@ -40,7 +40,7 @@ export function describeImportError(error: ImportError): string {
     case 'invalidJson':
       return "This file is damaged, incomplete or not one of Branchline's. Export it again and try the new copy.";
     case 'notADocument':
-      return "This file isn't a Branchline export or backup.";
+      return "This file isn't a Branchline export or backup: it has no valid version number.";
     case 'newerSchemaVersion':
       return 'This file was made by a newer version of Branchline. Update the app to open it.';
     case 'unknownSchemaVersion':

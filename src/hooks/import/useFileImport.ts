@@ -16,7 +16,7 @@ interface FileImport {
 }
 
 export function useFileImport(): FileImport {
-  const { services, store } = useSession();
+  const { services, backups } = useSession();
   const navigation = useStackNavigation();
   const { showAlert } = useDialogs();
   const { isBusy, runTask } = useBusyTask();
@@ -29,9 +29,7 @@ export function useFileImport(): FileImport {
     const result = parseJsonImport(text);
     if (!result.ok) return showImportError(result.error);
     try {
-      const changeSet = await store.applyBulkChange(async (dataset, { now }) =>
-        importRecords(dataset, result.records, now),
-      );
+      const changeSet = await backups.applyImport((dataset, { now }) => importRecords(dataset, result.records, now));
       showAlert(describeImportedChanges(changeSet));
     } catch (error) {
       services.system.logError('Import transaction failed', error);

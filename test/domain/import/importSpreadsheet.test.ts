@@ -10,7 +10,7 @@ function listIssueLabels(lines: readonly string[]) {
 describe('reporting lines', () => {
   const HEADER = 'ID,Title,Manager';
 
-  test.each(['7', '7.0', 'ZOE@example.com', 'zoe  lee', '"Lee, Zoë"', 'Zoë Lee (7)', 'Z <zoe@example.com>', 'ceo'])(
+  test.each(['7', 'ZOE@example.com', 'zoe  lee', '"Lee, Zoë"', 'Zoë Lee (7)', 'Z <zoe@example.com>', 'ceo'])(
     'resolves the manager reference %s',
     (reference) => {
       const lines = ['ID,Name,Title,Email,Manager', `8,Bo,CFO,,${reference}`, '7,Zoë Lee,CEO,zoe@example.com,'];
@@ -18,6 +18,10 @@ describe('reporting lines', () => {
       expect(importLines(lines).outline).toEqual(['CEO: Zoë Lee', '  CFO: Bo']);
     },
   );
+
+  test.each(['1200.0', '1,200', '1.200', '1 200', '1,200.00'])('resolves the id formatted as %s', (id) => {
+    expect(importLines([HEADER, `"${id}",CEO,`, '2,CFO,1200']).outline).toEqual(['CEO: (open)', '  CFO: (open)']);
+  });
 
   test('a missing manager makes a listed root', () => {
     const lines = [HEADER, '1,CEO,N/A', '2,CFO,9'];

@@ -12,10 +12,11 @@ test.each([
   ['tabs', LINES.map((line) => line.replaceAll(',', '\t'))],
   ['spaces around cells', LINES.map((line) => line.replaceAll(',', ' , '))],
   ['quoted cells', LINES.map((line) => `"${line.replaceAll(',', '","')}"`)],
+  ['no-break spaces', LINES.map((line) => line.replaceAll(' ', '\u00a0'))],
   ['CRLF line ends', [LINES.join('\r\n')]],
   ['CR line ends', [LINES.join('\r')]],
   ['empty rows', LINES.flatMap((line) => ['', line, ',,'])],
-  ['a title above the header', ['Staff list; January, 2027', 'Department:,Sales', ...LINES]],
+  ['a title above the header', ['Staff list; January, 2027', 'Title:,Sales,Manager:,Ann Lee', ...LINES]],
   ['a separator hint', ['sep=,', ...LINES]],
   ['a repeated header', ROWS.flatMap((row) => [HEADER, row])],
 ])('reads a file with %s', (_, lines) => {
@@ -32,6 +33,19 @@ test('does not take a row with the title "Manager" for the header', () => {
   const { spreadsheet } = previewLines(['Kuka;Tehtävä', 'Ann Lee;CEO', 'Bo Chen;Manager']);
 
   expect(spreadsheet.header.cells).toEqual(['Kuka', 'Tehtävä']);
+});
+
+test('does not take a row whose values resemble column names for the header', () => {
+  const { spreadsheet } = previewLines([
+    'Name,Title,Email,Type,Remote',
+    'Bo,Sales Manager,bo@email.example,Employee,No',
+  ]);
+
+  expect(spreadsheet.header.rowNumber).toBe(1);
+});
+
+test('composes decomposed accents', () => {
+  expect(importLines(['Name,Title', 'Zoe\u0308,CEO']).outline).toEqual(['CEO: Zo\u00eb']);
 });
 
 test('reads a single column', () => {

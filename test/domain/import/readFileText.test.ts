@@ -1,8 +1,9 @@
 import { MAX_IMPORT_BYTES } from '../../../src/config/limits';
 import { isJsonFile, readFileText } from '../../../src/domain/import/readFileText';
+import { buildPickedFile } from '../../fakes/FakeFilePicker';
 
 function readContent(bytes: Uint8Array) {
-  return readFileText({ name: 'staff.csv', byteCount: bytes.length, readBytes: async () => bytes });
+  return readFileText(buildPickedFile('staff.csv', bytes));
 }
 
 test('readFileText decodes UTF-8 and removes the byte order mark', async () => {

@@ -60,6 +60,8 @@ const HEADER_PATTERNS: readonly (readonly [HeaderKind, readonly RegExp[]])[] = [
   ],
 ];
 
+const IDENTIFYING_KINDS: readonly HeaderKind[] = ['title', 'fullName', 'firstName', 'lastName'];
+
 /**
  * Removes case, accents, spaces, punctuation and parenthesized remarks: `E-mail (work)` becomes `email`. The `#` of
  * `Employee #` is kept, because it distinguishes an id from a name.
@@ -68,13 +70,22 @@ function normalizeHeader(header: string): string {
   return foldText(header).replace(/\([^()]*\)|[^a-z0-9#]|^#/g, '');
 }
 
-export function matchHeader(header: string): HeaderMatch | null {
+function matchHeader(header: string): HeaderMatch | null {
   const normalizedHeader = normalizeHeader(header);
   for (const [kind, patterns] of HEADER_PATTERNS) {
     const rank = patterns.findIndex((pattern) => pattern.test(normalizedHeader));
     if (rank !== -1) return { kind, rank };
   }
   return null;
+}
+
+/**
+ * Returns the number of distinct header kinds in `cells`, or 0 without a title or name column: values such as "Sales
+ * Manager" and "Mobile" match patterns too. A label such as "Department:" belongs to a report's title and is ignored.
+ */
+export function countHeaderKinds(cells: readonly string[]): number {
+  const kinds = new Set(cells.filter((cell) => !cell.endsWith(':')).flatMap((cell) => matchHeader(cell)?.kind ?? []));
+  return IDENTIFYING_KINDS.some((kind) => kinds.has(kind)) ? kinds.size : 0;
 }
 
 /** Returns the indexes of the `headers` of `kind`, the preferred one first. `null` selects the unrecognized headers. */

@@ -1,6 +1,6 @@
 import { readOptionalLine } from './cellValues';
 import type { ColumnMapping } from './columnMapping';
-import { createIdLookup, createManagerLookup, createTextLookup } from './managerLookup';
+import { createIdLookup, createManagerLookup, createTextLookup, differsInLeadingZeros } from './managerLookup';
 import type { SpreadsheetRow } from './parseSpreadsheet';
 import type { RowIssue } from './rowIssues';
 
@@ -10,10 +10,6 @@ interface ManagerLinks {
   /** The number of references that equal an id except for leading zeros. */
   zeroPaddedCount: number;
   issues: RowIssue[];
-}
-
-function differsInLeadingZeros(left: string, right: string): boolean {
-  return left !== right && left.replace(/^0+/, '') === right.replace(/^0+/, '');
 }
 
 /** Resolves the manager cell of each row. A reference that matches several rows means the first of them. */

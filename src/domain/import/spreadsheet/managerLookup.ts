@@ -9,6 +9,9 @@ export type RowLookup = (reference: string) => readonly SpreadsheetRow[] | undef
 /** Matches `Ann Lee (1042)` and `Ann Lee <ann@example.com>`. */
 const QUALIFIED_REFERENCE = /^([^(<]+)[(<]([^()<>]+)[)>]$/;
 
+/** Captures the digits of an integer, with any thousands separators and without a fraction of zeros. */
+const FORMATTED_INTEGER = /^(\d{1,3}(?:[ ,.']\d{3})+|\d+)(?:[.,]00?)?$/;
+
 /** Indexes `rows` at the first lookup, because most files use only one kind of reference. */
 function createLazyIndex(rows: readonly SpreadsheetRow[], getKey: (row: SpreadsheetRow) => string): RowLookup {
   let rowsByKey: Map<string, SpreadsheetRow[]> | undefined;
@@ -19,9 +22,14 @@ function createLazyIndex(rows: readonly SpreadsheetRow[], getKey: (row: Spreadsh
   };
 }
 
-/** Removes what number formatting changes in an id: `007` and `7.0` both become `7`. */
+/** Removes what number formatting changes in an id: `01200`, `1,200` and `1200.0` all become `1200`. */
 function normalizeId(id: string): string {
-  return /^\d+([.,]0+)?$/.test(id) ? id.replace(/^0+(?=\d)|[.,]0+$/g, '') : createTextKey(id);
+  return FORMATTED_INTEGER.exec(id)?.[1]?.replace(/^0+(?=\d)|\D/g, '') ?? createTextKey(id);
+}
+
+/** Returns true if two ids are equal except for their number of leading zeros. */
+export function differsInLeadingZeros(leftId: string, rightId: string): boolean {
+  return leftId.search(/[^0]/) !== rightId.search(/[^0]/) && normalizeId(leftId) === normalizeId(rightId);
 }
 
 /** Looks rows up by the column `idColumn`. An exact match takes precedence over a normalized one. */

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { MAX_IMPORT_ROWS } from '../../../config/limits';
 import { unescapeFormula } from '../../export/formulaEscaping';
 import type { ImportResult } from '../importErrors';
-import { matchHeader } from './columnHeaders';
+import { countHeaderKinds } from './columnHeaders';
 
 export interface SpreadsheetRow {
   /** Counts from 1 and includes empty rows, as a spreadsheet app does. */
@@ -24,15 +24,15 @@ interface HeaderCandidate {
   delimiter: string;
   /** Index among the non-empty rows. */
   rowIndex: number;
-  /** The number of distinct header kinds in the row. */
   kindCount: number;
   filledCellCount: number;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
-/** One recognized cell does not make a header, because "Manager" is also a job title. */
+/** One recognized cell does not make a header, because "Employee" can also be a value. */
 const MIN_HEADER_KIND_COUNT = 2;
 
 /** Returns the first `maxRowCount` non-empty rows of `text`, whose lines must end in `\n`. */
@@ -58,30 +58,31 @@ function listHeaderCandidates(text: string): HeaderCandidate[] {
     parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT).map(({ cells }, rowIndex) => ({
       delimiter,
       rowIndex,
-      kindCount: new Set(cells.flatMap((cell) => matchHeader(cell)?.kind ?? [])).size,
+      kindCount: countHeaderKinds(cells),
       filledCellCount: cells.filter(Boolean).length,
     })),
   );
 }
 
 /**
- * Finds the delimiter and the header row together: the pair with the most recognized column names. Without such a pair,
- * the header is the first row that has several cells.
+ * Finds the delimiter and the header row together. The header is the first row that has more than half as many
+ * recognized column names as any other, or else the first row that has several cells.
  */
 function findHeader(text: string): HeaderCandidate | undefined {
-  const candidates = listHeaderCandidates(text);
-  const [recognizedRow] = candidates
-    .filter(({ kindCount }) => kindCount >= MIN_HEADER_KIND_COUNT)
-    .sort((left, right) => right.kindCount - left.kindCount);
-  const [firstMultiCellRow] = candidates
-    .filter(({ filledCellCount }) => filledCellCount > 1)
-    .sort((left, right) => left.rowIndex - right.rowIndex || right.filledCellCount - left.filledCellCount);
-  return recognizedRow ?? firstMultiCellRow ?? candidates[0];
+  const candidates = listHeaderCandidates(text).sort(
+    (left, right) => left.rowIndex - right.rowIndex || right.filledCellCount - left.filledCellCount,
+  );
+  const maxKindCount = Math.max(...candidates.map(({ kindCount }) => kindCount));
+  return (
+    candidates.find(({ kindCount }) => kindCount >= MIN_HEADER_KIND_COUNT && kindCount > maxKindCount / 2) ??
+    candidates.find(({ filledCellCount }) => filledCellCount > 1) ??
+    candidates[0]
+  );
 }
 
 /** Parses delimiter-separated `text`. Rows above the header, empty rows and repeats of the header are skipped. */
 export function parseSpreadsheet(text: string): ImportResult<{ spreadsheet: Spreadsheet }> {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const normalizedText = text.normalize().replace(/\r\n?/g, '\n').replace(NO_BREAK_SPACES, ' ');
   const candidate = findHeader(normalizedText);
   if (!candidate) return { ok: false, error: { code: 'noDataRows' } };
 
