@@ -1,6 +1,6 @@
 export type Gradient = readonly [start: string, end: string];
 
-const LIGHT_ACCENT_GRADIENT: Gradient = ['#2b8a3e', '#1e6b2c'];
+const LIGHT_ACCENT_GRADIENT: Gradient = ['#29863c', '#1e6b2c'];
 
 /** PDFs always use these colors. */
 export const LIGHT_COLORS = {

@@ -37,15 +37,15 @@ export function getCardFace(title: string) {
   return within(getCard(title)).getByTestId('card-face');
 }
 
-export function getViewportTransform(): { translateX: number; translateY: number; scale: number } {
+export function getViewportTransform(): { translateX: number; translateY: number; scaleX: number; scaleY: number } {
   return Object.assign({}, ...getAnimatedStyle(screen.getByTestId('chart-content')).transform);
 }
 
 /** Returns the screen coordinates of the card's center, or of the point `offsetY` chart units below its top edge. */
 export function getCardPoint(title: string, offsetY = CHART_METRICS.cardHeight / 2): Point {
   const card = Object.assign({}, ...StyleSheet.flatten(getCard(title).props.style).transform);
-  const { translateX, translateY, scale } = getViewportTransform();
-  return { x: card.translateX * scale + translateX, y: (card.translateY + offsetY) * scale + translateY };
+  const { translateX, translateY, scaleX, scaleY } = getViewportTransform();
+  return { x: card.translateX * scaleX + translateX, y: (card.translateY + offsetY) * scaleY + translateY };
 }
 
 async function fireGesture(testId: string, events: object[]) {

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { listAncestorIds, type PositionTree } from '../../domain/records/positionTree';
 import { useStyles } from '../../hooks/common/useAppTheme';
@@ -16,33 +16,40 @@ interface BreadcrumbProps {
   onSelect: (rootId: string | null) => void;
 }
 
-/** The path from the whole chart down to the focused branch. */
+/** The path from the whole chart down to the focused branch. Its first link stays visible while the rest scrolls. */
 export function Breadcrumb({ tree, rootId, onSelect }: BreadcrumbProps): ReactElement {
   const styles = useStyles(chartScreenStyles);
+  const scrollRef = useRef<ScrollView>(null);
   const ancestorIds = listAncestorIds(tree, rootId).slice(0, MAX_ANCESTOR_COUNT).reverse();
-  const getLabel = (id: string | null): string => (id === null ? 'Whole chart' : (tree.positions.get(id)?.title ?? ''));
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.breadcrumb}
-    >
-      {[null, ...ancestorIds].map((id) => (
-        <Fragment key={id}>
-          <Touchable aria-label={`Back to ${getLabel(id)}`} onPress={() => onSelect(id)} style={styles.breadcrumbItem}>
-            <AppText variant="control" color="accent" numberOfLines={1} style={styles.shrinkingText}>
-              {getLabel(id)}
-            </AppText>
-          </Touchable>
-          <Icon name="chevron-right" size={16} color="onSurfaceMuted" />
-        </Fragment>
-      ))}
-      <View style={styles.breadcrumbItem}>
-        <AppText variant="controlStrong" numberOfLines={1} style={styles.shrinkingText}>
-          {getLabel(rootId)}
+
+  function renderLink(id: string | null): ReactElement {
+    const label = id === null ? 'Whole chart' : tree.positions.get(id)?.title;
+    return (
+      <Touchable key={id} aria-label={`Back to ${label}`} onPress={() => onSelect(id)} style={styles.breadcrumbItem}>
+        <AppText variant="control" color="accent" numberOfLines={1} style={styles.shrinkingText}>
+          {label}
         </AppText>
-      </View>
-    </ScrollView>
+        <Icon name="chevron-right" size={16} color="onSurfaceMuted" />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.strip, styles.breadcrumb]}>
+      {renderLink(null)}
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        {ancestorIds.map(renderLink)}
+        <View style={styles.breadcrumbItem}>
+          <AppText variant="controlStrong" numberOfLines={1} style={styles.shrinkingText}>
+            {tree.positions.get(rootId)?.title}
+          </AppText>
+        </View>
+      </ScrollView>
+    </View>
   );
 }

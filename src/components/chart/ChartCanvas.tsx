@@ -2,12 +2,13 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getCullingWindow, selectVisibleNodes } from '../../domain/chart/culling';
+import { getCullingWindow, selectVisibleNodes, showsDetail } from '../../domain/chart/culling';
 import type { Size } from '../../domain/layout/geometry';
 import { useChartCanvas } from '../../hooks/chart/useChartCanvas';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useSetting } from '../../hooks/common/useSetting';
 import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
+import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
 import { CardLayer, type ChartContent } from './CardLayer';
 import { DragBanner } from './DragBanner';
@@ -29,10 +30,11 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
     [layout, cullingWindow, renderedTransform],
   );
 
-  const { translateX, translateY, scale } = viewport;
-  const transformStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }, { scale: scale.get() }],
-  }));
+  const { transform } = viewport;
+  const transformStyle = useAnimatedStyle(() => {
+    const { x, y, scale, scaleY } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scaleX: scale }, { scaleY }] };
+  });
 
   return (
     <>
@@ -44,7 +46,7 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
               layout={layout}
               shapeNodes={shapeNodes}
               cullingWindow={cullingWindow}
-              scale={renderedTransform.scale}
+              zoom={renderedTransform}
               highlightAllOpen={highlightAllOpen}
             />
             <CardLayer content={content} nodes={cardNodes} drag={drag} highlightAllOpen={highlightAllOpen} />
@@ -56,6 +58,15 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
         <View style={[styles.fitButton, { bottom: content.bottomInset }]}>
           <RoundButton icon="fit-to-screen-outline" label="Fit to screen" onPress={fitToScreen} />
         </View>
+        {!showsDetail(renderedTransform.scale) && (
+          <AppText
+            variant="caption"
+            color="onSurfaceMuted"
+            style={[styles.overviewHint, { bottom: content.bottomInset }]}
+          >
+            Tap anywhere to zoom in
+          </AppText>
+        )}
         {children}
       </View>
     </>

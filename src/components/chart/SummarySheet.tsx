@@ -8,6 +8,7 @@ import { useCloseSheetWhen } from '../../hooks/common/useSheets';
 import { summarySheetStyles } from '../../styles/chart/summarySheet.styles';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
 import { RowList } from '../common/RowList';
 import { Sheet } from '../common/Sheet';
 import { StatStrip } from '../common/StatStrip';
@@ -24,17 +25,20 @@ function DepartmentBar({
   const counts = `${formatNumber(filledCount)} filled · ${formatNumber(openCount)} open`;
   return (
     <View accessible aria-label={`${name}: ${counts}`} style={styles.department}>
-      <View style={styles.labels}>
-        <AppText variant="label" style={styles.name}>
-          {name}
-        </AppText>
-        <AppText variant="detail" color="onSurfaceMuted">
-          {counts}
-        </AppText>
-      </View>
-      <View style={styles.track}>
-        <View style={[styles.filledBar, { width: `${(100 * filledCount) / maxCount}%` }]} />
-        <View style={[styles.openBar, { width: `${(100 * openCount) / maxCount}%` }]} />
+      <IconTile icon="domain" tone={department ? 'accent' : 'neutral'} />
+      <View style={styles.details}>
+        <View style={styles.labels}>
+          <AppText variant="label" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="detail" color="onSurfaceMuted">
+            {counts}
+          </AppText>
+        </View>
+        <View style={styles.track}>
+          <View style={[styles.filledBar, { width: `${(100 * filledCount) / maxCount}%` }]} />
+          <View style={[styles.openBar, { width: `${(100 * openCount) / maxCount}%` }]} />
+        </View>
       </View>
     </View>
   );

@@ -1,23 +1,24 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { buildCardShapes } from '../../domain/chart/cardShapes';
+import { showsDetail } from '../../domain/chart/culling';
+import { buildOverviewConnectorPath, buildShapePaths, getShapeColor } from '../../domain/chart/overviewPaths';
+import type { Zoom } from '../../domain/chart/viewport';
 import { buildConnectorPath } from '../../domain/layout/connectorPath';
-import { formatViewBox, type Rect } from '../../domain/layout/geometry';
+import type { Rect } from '../../domain/layout/geometry';
 import type { LayoutNode, TreeLayout } from '../../domain/layout/treeLayout';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
 
 const CONNECTOR_WIDTH = 1.5;
-/** In screen points, so that lines stay visible when the chart is zoomed out. */
-const MIN_CONNECTOR_SCREEN_WIDTH = 0.75;
+const OVERVIEW_CONNECTOR_WIDTH = 0.75;
 
 interface VectorLayerProps {
   layout: TreeLayout;
   shapeNodes: readonly LayoutNode[];
   cullingWindow: Rect;
   /** The zoom for which `cullingWindow` was computed. */
-  scale: number;
+  zoom: Zoom;
   highlightAllOpen: boolean;
 }
 
@@ -26,23 +27,41 @@ interface VectorLayerProps {
  * crashes near 100 MB, so the size is that of the culling window on the screen, which is the same at every zoom.
  */
 export const VectorLayer = memo(function VectorLayer(props: VectorLayerProps): ReactElement {
-  const { layout, shapeNodes, cullingWindow, scale, highlightAllOpen } = props;
+  const { layout, shapeNodes, cullingWindow: area, highlightAllOpen } = props;
+  const { scale, scaleY } = props.zoom;
   const { colors } = useAppTheme();
   const styles = useStyles(chartCanvasStyles);
-  const { x, y, width, height } = cullingWindow;
+  const projection = { area, scale, scaleY };
+  const shapePaths = buildShapePaths(shapeNodes, layout.metrics, projection, (position) =>
+    getShapeColor(position, highlightAllOpen, colors),
+  );
+  const placement = [{ translateX: area.x }, { translateY: area.y }, { scaleX: 1 / scale }, { scaleY: 1 / scaleY }];
+
   return (
-    <View
-      aria-hidden
-      style={[styles.vectorLayer, { transform: [{ translateX: x }, { translateY: y }, { scale: 1 / scale }] }]}
-    >
-      <Svg testID="chart-vectors" width={width * scale} height={height * scale} viewBox={formatViewBox(cullingWindow)}>
-        <Path
-          d={buildConnectorPath(layout, cullingWindow)}
-          fill="none"
-          stroke={colors.connector}
-          strokeWidth={Math.max(CONNECTOR_WIDTH, MIN_CONNECTOR_SCREEN_WIDTH / scale)}
-        />
-        {buildCardShapes(shapeNodes, layout.metrics, highlightAllOpen, colors).map(({ color, path }) => (
+    <View aria-hidden style={[styles.vectorLayer, { transform: placement }]}>
+      <Svg
+        testID="chart-vectors"
+        width={Math.round(area.width * scale)}
+        height={Math.round(area.height * scaleY)}
+        fill="none"
+      >
+        {showsDetail(scale) ? (
+          <Path
+            key="detail"
+            d={buildConnectorPath(layout, area)}
+            transform={`scale(${scale}) translate(${-area.x} ${-area.y})`}
+            stroke={colors.connector}
+            strokeWidth={CONNECTOR_WIDTH}
+          />
+        ) : (
+          <Path
+            key="overview"
+            d={buildOverviewConnectorPath(layout, projection)}
+            stroke={colors.connector}
+            strokeWidth={OVERVIEW_CONNECTOR_WIDTH}
+          />
+        )}
+        {Array.from(shapePaths, ([color, path]) => (
           <Path key={color} d={path} fill={color} />
         ))}
       </Svg>

@@ -17,7 +17,7 @@ export function AppText({ variant = 'body', color = 'onSurface', style, ...textP
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[TEXT_VARIANTS[variant], { color: colors[color] }, style]}
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: 'left' }, style]}
     />
   );
 }

@@ -19,16 +19,19 @@ function selectAnchor(
   visibleRect: Rect,
   touchedId: string | null,
 ): LayoutNode | undefined {
-  const touchedNode = listNodesInRect(previousLayout, visibleRect).find((node) => node.position.id === touchedId);
-  if (touchedNode && findNode(layout, touchedId)) return touchedNode;
   const remainingIds = new Set(layout.nodes.map((node) => node.position.id));
-  const remainingNodes = previousLayout.nodes.filter((node) => remainingIds.has(node.position.id));
-  return findNearestNode(previousLayout, getCenter(visibleRect), remainingNodes);
+  const isRemaining = (node: LayoutNode): boolean => remainingIds.has(node.position.id);
+  const visibleNodes = listNodesInRect(previousLayout, visibleRect).filter(isRemaining);
+  return (
+    visibleNodes.find((node) => node.position.id === touchedId) ??
+    visibleNodes[0] ??
+    findNearestNode(previousLayout, getCenter(visibleRect), previousLayout.nodes.filter(isRemaining))
+  );
 }
 
 /**
  * Translates `layout` so that one card keeps its coordinates from `previousLayout`, and therefore stays still on the
- * screen: `touchedId` if it is in `visibleRect`, or else the card nearest to that rectangle's center.
+ * screen: `touchedId` if it is in `visibleRect`, or else the highest card there, or else the nearest one.
  */
 export function anchorLayout(
   layout: TreeLayout,

@@ -2,10 +2,14 @@ import type { Point, Rect, Size } from '../layout/geometry';
 
 // These functions also run on the UI thread. A worklet must be defined before the worklets that call it.
 
-/** Maps chart coordinates to the screen: `screen = chart * scale + (x, y)`. */
-export interface Transform extends Point {
+export interface Zoom {
   readonly scale: number;
+  /** Equals `scale`, except in the overview of a wide chart, which would otherwise flatten into a line. */
+  readonly scaleY: number;
 }
+
+/** Maps chart coordinates to the screen: `screen = chart * (scale, scaleY) + (x, y)`. */
+export interface Transform extends Point, Zoom {}
 
 export type Range = [min: number, max: number];
 
@@ -22,20 +26,21 @@ export function clampToRange(value: number, range: Range): number {
 
 export function toChartPoint(screenPoint: Point, transform: Transform): Point {
   'worklet';
-  return { x: (screenPoint.x - transform.x) / transform.scale, y: (screenPoint.y - transform.y) / transform.scale };
+  return { x: (screenPoint.x - transform.x) / transform.scale, y: (screenPoint.y - transform.y) / transform.scaleY };
 }
 
 /** Returns the part of the chart that a viewport of `size` shows. */
 export function getVisibleRect(transform: Transform, size: Size): Rect {
   'worklet';
   const origin = toChartPoint({ x: 0, y: 0 }, transform);
-  return { x: origin.x, y: origin.y, width: size.width / transform.scale, height: size.height / transform.scale };
+  return { x: origin.x, y: origin.y, width: size.width / transform.scale, height: size.height / transform.scaleY };
 }
 
-/** Returns the transform with zoom `scale` that shows `chartPoint` at `screenPoint`. */
-export function alignPoints(chartPoint: Point, screenPoint: Point, scale: number): Transform {
+/** Returns the transform with `zoom` that shows `chartPoint` at `screenPoint`. */
+export function alignPoints(chartPoint: Point, screenPoint: Point, zoom: Zoom): Transform {
   'worklet';
-  return { x: screenPoint.x - chartPoint.x * scale, y: screenPoint.y - chartPoint.y * scale, scale };
+  const { scale, scaleY } = zoom;
+  return { x: screenPoint.x - chartPoint.x * scale, y: screenPoint.y - chartPoint.y * scaleY, scale, scaleY };
 }
 
 function getAxisPanRange(start: number, length: number, viewportLength: number): Range {
@@ -45,18 +50,19 @@ function getAxisPanRange(start: number, length: number, viewportLength: number):
 }
 
 /** Returns the translations at which `bounds` stays in a viewport of `size`. */
-export function getPanRanges(bounds: Rect, size: Size, scale: number): { x: Range; y: Range } {
+export function getPanRanges(bounds: Rect, size: Size, zoom: Zoom): { x: Range; y: Range } {
   'worklet';
+  const { scale, scaleY } = zoom;
   return {
     x: getAxisPanRange(bounds.x * scale, bounds.width * scale, size.width),
-    y: getAxisPanRange(bounds.y * scale, bounds.height * scale, size.height),
+    y: getAxisPanRange(bounds.y * scaleY, bounds.height * scaleY, size.height),
   };
 }
 
 export function clampTransform(transform: Transform, bounds: Rect, size: Size): Transform {
   'worklet';
-  const ranges = getPanRanges(bounds, size, transform.scale);
-  return { x: clampToRange(transform.x, ranges.x), y: clampToRange(transform.y, ranges.y), scale: transform.scale };
+  const ranges = getPanRanges(bounds, size, transform);
+  return { ...transform, x: clampToRange(transform.x, ranges.x), y: clampToRange(transform.y, ranges.y) };
 }
 
 /** Returns the speed, in points per millisecond, at which a drag at `coordinate` pans the chart along one axis. */

@@ -52,7 +52,7 @@ export function useCardDrag(
   onDrop: DropHandler | undefined,
 ): CardDrag {
   const { haptics } = useServices();
-  const { translateX, translateY, scale, getTransform } = viewport;
+  const { transform, getTransform } = viewport;
   const [liftedId, setLiftedId] = useState<string | null>(null);
   const [hoveredId, setHoveredId] = useState<string | null>(null);
   const draggedId = useSharedValue<string | null>(null);
@@ -102,7 +102,7 @@ export function useCardDrag(
 
   const pointerInChart = useDerivedValue(() => {
     const screenPoint = pointer.get();
-    return screenPoint && toChartPoint(screenPoint, { x: translateX.get(), y: translateY.get(), scale: scale.get() });
+    return screenPoint && toChartPoint(screenPoint, transform.get());
   });
   const dragOffset = useDerivedValue(() => {
     const start = liftPoint.get();

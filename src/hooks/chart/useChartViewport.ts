@@ -48,14 +48,14 @@ export function useChartViewport(options: ChartViewportOptions): ChartViewport {
   }
 
   const viewport = useViewport(unobscuredSize, anchored.layout.bounds, renderedTransform);
-  const { translateX, translateY, scale } = viewport;
+  const { transform } = viewport;
   const requestedTransform = useSharedValue(renderedTransform);
   useAnimatedReaction(
-    () => ({ x: translateX.get(), y: translateY.get(), scale: scale.get() }),
-    (transform) => {
-      if (isCullingWindowValid(requestedTransform.get(), transform, canvasSize)) return;
-      requestedTransform.set(transform);
-      scheduleOnRN(setRenderedTransform, transform);
+    () => transform.get(),
+    (current) => {
+      if (isCullingWindowValid(requestedTransform.get(), current, canvasSize)) return;
+      requestedTransform.set(current);
+      scheduleOnRN(setRenderedTransform, current);
     },
   );
 

@@ -19,11 +19,11 @@ export function useEdgePan(
       const screenPoint = pointer.get();
       if (!screenPoint) return;
       const duration = Math.min(frame.timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
-      const { x, y, scale } = getTransform();
+      const transform = getTransform();
       setTransform({
-        x: x + getEdgePanSpeed(screenPoint.x, size.width) * duration,
-        y: y + getEdgePanSpeed(screenPoint.y, size.height) * duration,
-        scale,
+        ...transform,
+        x: transform.x + getEdgePanSpeed(screenPoint.x, size.width) * duration,
+        y: transform.y + getEdgePanSpeed(screenPoint.y, size.height) * duration,
       });
     },
     [size, getTransform, setTransform, pointer],

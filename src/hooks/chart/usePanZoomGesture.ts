@@ -3,8 +3,9 @@ import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler'
 import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_SCALE, MIN_DETAIL_SCALE } from '../../config/chart';
-import { getFitScale } from '../../domain/chart/framing';
+import { getFitZoom } from '../../domain/chart/framing';
 import { alignPoints, clampToRange, getPanRanges, toChartPoint, type Range } from '../../domain/chart/viewport';
+import type { Point } from '../../domain/layout/geometry';
 import type { Viewport } from './useViewport';
 
 /**
@@ -17,20 +18,29 @@ export function usePanZoomGesture(
   onSettled: () => void,
 ): SimultaneousGesture {
   const movingAxisCount = useSharedValue(0);
+  const pinchCenter = useSharedValue<Point | null>(null);
 
   return useMemo(() => {
     const { size, chartBounds, translateX, translateY, getTransform, setTransform } = viewport;
-    const scaleRange: Range = [Math.min(getFitScale(chartBounds, size), MIN_DETAIL_SCALE), MAX_SCALE];
+    const fitZoom = getFitZoom(chartBounds, size);
+    const scaleRange: Range = [Math.min(fitZoom.scale, MIN_DETAIL_SCALE), MAX_SCALE];
 
     const pinch = Gesture.Pinch()
       .withTestId('chart-pinch')
+      // The event's own focal point jumps to the remaining finger when the other one lifts.
+      .onTouchesMove((event) => {
+        const [first, second] = event.allTouches;
+        if (first && second) pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onFinalize(() => pinchCenter.set(null))
       .onChange((event) => {
-        // When one finger lifts, iOS reports the other finger as the focal point.
-        if (draggedId.get() !== null || event.numberOfPointers === 1) return;
+        if (draggedId.get() !== null) return;
         const transform = getTransform();
-        const focalPoint = { x: event.focalX, y: event.focalY };
+        // A trackpad pinch has no touches.
+        const focalPoint = pinchCenter.get() ?? { x: event.focalX, y: event.focalY };
         const scale = clampToRange(transform.scale * event.scaleChange, scaleRange);
-        setTransform(alignPoints(toChartPoint(focalPoint, transform), focalPoint, scale));
+        const zoom = { scale, scaleY: Math.max(scale, Math.min(fitZoom.scaleY, MIN_DETAIL_SCALE)) };
+        setTransform(alignPoints(toChartPoint(focalPoint, transform), focalPoint, zoom));
       });
 
     const handleDecayEnd = (isFinished?: boolean): void => {
@@ -51,17 +61,17 @@ export function usePanZoomGesture(
       })
       .onChange((event) => {
         if (draggedId.get() !== null) return;
-        const { x, y, scale } = getTransform();
-        setTransform({ x: x + event.changeX, y: y + event.changeY, scale });
+        const transform = getTransform();
+        setTransform({ ...transform, x: transform.x + event.changeX, y: transform.y + event.changeY });
       })
       .onEnd((event) => {
         if (draggedId.get() !== null) return;
-        const ranges = getPanRanges(chartBounds, size, getTransform().scale);
+        const ranges = getPanRanges(chartBounds, size, getTransform());
         movingAxisCount.set(2);
         translateX.set(withDecay({ velocity: event.velocityX, clamp: ranges.x }, handleDecayEnd));
         translateY.set(withDecay({ velocity: event.velocityY, clamp: ranges.y }, handleDecayEnd));
       });
 
     return Gesture.Simultaneous(pinch, pan);
-  }, [viewport, draggedId, movingAxisCount, onSettled]);
+  }, [viewport, draggedId, movingAxisCount, pinchCenter, onSettled]);
 }

@@ -1,5 +1,11 @@
 import { useMemo } from 'react';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '../../config/chart';
 import { clampTransform, type Transform } from '../../domain/chart/viewport';
 import type { Rect, Size } from '../../domain/layout/geometry';
@@ -11,7 +17,8 @@ export interface Viewport {
   chartBounds: Rect;
   translateX: SharedValue<number>;
   translateY: SharedValue<number>;
-  scale: SharedValue<number>;
+  /** For animated styles and reactions. It lags behind `getTransform` until the end of the frame. */
+  transform: DerivedValue<Transform>;
   /** A worklet. */
   getTransform: () => Transform;
   /** A worklet. It clamps `transform`, so that the chart stays in view. */
@@ -23,25 +30,34 @@ export function useViewport(size: Size, chartBounds: Rect, initialTransform: Tra
   const translateX = useSharedValue(initialTransform.x);
   const translateY = useSharedValue(initialTransform.y);
   const scale = useSharedValue(initialTransform.scale);
+  const scaleY = useSharedValue(initialTransform.scaleY);
+  const transform = useDerivedValue(() => ({
+    x: translateX.get(),
+    y: translateY.get(),
+    scale: scale.get(),
+    scaleY: scaleY.get(),
+  }));
 
   return useMemo(() => {
     const getTransform = (): Transform => {
       'worklet';
-      return { x: translateX.get(), y: translateY.get(), scale: scale.get() };
+      return { x: translateX.get(), y: translateY.get(), scale: scale.get(), scaleY: scaleY.get() };
     };
-    const setTransform = (transform: Transform): void => {
+    const setTransform = (target: Transform): void => {
       'worklet';
-      const clamped = clampTransform(transform, chartBounds, size);
+      const clamped = clampTransform(target, chartBounds, size);
       translateX.set(clamped.x);
       translateY.set(clamped.y);
       scale.set(clamped.scale);
+      scaleY.set(clamped.scaleY);
     };
-    const animateTo = (transform: Transform): void => {
+    const animateTo = (target: Transform): void => {
       const timing = { duration: TRANSITION_DURATION_MS };
-      translateX.set(withTiming(transform.x, timing));
-      translateY.set(withTiming(transform.y, timing));
-      scale.set(withTiming(transform.scale, timing));
+      translateX.set(withTiming(target.x, timing));
+      translateY.set(withTiming(target.y, timing));
+      scale.set(withTiming(target.scale, timing));
+      scaleY.set(withTiming(target.scaleY, timing));
     };
-    return { size, chartBounds, translateX, translateY, scale, getTransform, setTransform, animateTo };
-  }, [size, chartBounds, translateX, translateY, scale]);
+    return { size, chartBounds, translateX, translateY, transform, getTransform, setTransform, animateTo };
+  }, [size, chartBounds, translateX, translateY, scale, scaleY, transform]);
 }

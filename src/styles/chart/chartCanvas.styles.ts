@@ -9,6 +9,7 @@ export const chartCanvasStyles = defineStyles(({ colors }) => ({
   vectorLayer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left', pointerEvents: 'none' },
   controls: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   hiddenControls: { opacity: 0, pointerEvents: 'none' },
+  overviewHint: { position: 'absolute', alignSelf: 'center', marginBottom: 14, pointerEvents: 'none' },
   fitButton: { position: 'absolute', right: GUTTER + 6 },
   dragBannerArea: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'none' },
   dragBanner: {

@@ -2,7 +2,8 @@ import { ROW } from '../metrics';
 import { defineStyles } from '../theme';
 
 export const summarySheetStyles = defineStyles(({ colors }) => ({
-  department: { gap: 7, paddingHorizontal: 14, paddingVertical: 11 },
+  details: { flex: 1, gap: 7 },
+  department: { ...ROW, gap: 12, paddingHorizontal: 14, paddingVertical: 11 },
   labels: { ...ROW, gap: 12 },
   name: { flex: 1 },
   track: {
