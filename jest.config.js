@@ -35,6 +35,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/services/device/'],
+      transform: { '\\.(tsx?|m?js)$': 'babel-jest' },
       transformIgnorePatterns,
     },
     createPlatformProject('ios'),

@@ -1,0 +1,42 @@
+import { copyAsDraft, deleteOrganization } from '../../../src/domain/editing/organizationEdits';
+import { listSubtree } from '../../../src/domain/records/positionTree';
+import { buildCompany } from '../../builders/company';
+import { runEdit } from '../../builders/edits';
+import { buildDataset, buildOrganization, ORGANIZATION_ID } from '../../builders/records';
+import { formatOutline, resolveTree } from '../../builders/trees';
+
+const { dataset, director, manager, engineer, accountant } = buildCompany();
+const input = { organizationId: ORGANIZATION_ID };
+
+test('a draft has the structure of its source', () => {
+  const copy = runEdit(dataset, copyAsDraft, input);
+
+  expect(formatOutline(copy.dataset, copy.draftId)).toEqual(formatOutline(dataset));
+});
+
+test('a draft and its positions refer to their sources', () => {
+  const copy = runEdit(dataset, copyAsDraft, input);
+
+  expect(copy.dataset.organizations.get(copy.draftId)).toMatchObject({ kind: 'draft', sourceOrgId: ORGANIZATION_ID });
+  expect(
+    listSubtree(resolveTree(copy.dataset, copy.draftId), null).map(({ sourcePositionId }) => sourcePositionId),
+  ).toEqual([director.id, manager.id, engineer.id, accountant.id]);
+});
+
+test('a second draft gets a numbered name', () => {
+  const second = runEdit(runEdit(dataset, copyAsDraft, input).dataset, copyAsDraft, input);
+
+  expect(second.dataset.organizations.get(second.draftId)?.name).toBe('Acme (draft 2)');
+});
+
+test('the name of a draft stays within 80 characters', () => {
+  const organizations = [buildOrganization({ id: ORGANIZATION_ID, name: 'x'.repeat(80) })];
+
+  const copy = runEdit(buildDataset({ organizations }), copyAsDraft, input);
+
+  expect(copy.dataset.organizations.get(copy.draftId)?.name).toBe(`${'x'.repeat(71)}… (draft)`);
+});
+
+test('deleting an organization does not write its positions', () => {
+  expect(runEdit(dataset, deleteOrganization, input).changeSet.positions).toEqual([]);
+});

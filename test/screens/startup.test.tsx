@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { DARK_COLORS } from '../../src/config/colorTokens';
+import { buildDataset } from '../builders/records';
+import { pressButton, pressControl, renderApp } from '../support/app';
+import { createTestServices } from '../support/createTestServices';
+
+test('Retry opens the stored data after the database failed to open', async () => {
+  const services = createTestServices();
+  jest.spyOn(services, 'openConnection').mockRejectedValueOnce(new Error('database is locked'));
+  await renderApp(buildDataset(), services);
+  expect(screen.getByText("Couldn't open your charts")).toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Acme')).toBeOnTheScreen();
+});
+
+test('Retry returns to the stored data after a screen threw', async () => {
+  const { services } = await renderApp(buildDataset());
+  await pressButton('Draft');
+  // React reports the caught error to the console.
+  jest.spyOn(console, 'error').mockImplementation();
+  const clock = jest.spyOn(services.system, 'getTime').mockImplementation(() => {
+    throw new Error('Injected failure in getTime');
+  });
+  await pressButton('Show all');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  clock.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Acme')).toBeOnTheScreen();
+});
+
+test('the dark theme is remembered across a restart', async () => {
+  const { restartApp } = await renderApp();
+  await pressButton('Settings');
+  await pressControl('radio', 'Dark');
+
+  await restartApp();
+
+  expect(screen.getByText('No organizations yet')).toHaveStyle({ color: DARK_COLORS.onSurface });
+});
+
+test('unreadable settings do not block the start', async () => {
+  const services = createTestServices();
+  await services.settingsStorage.setItem('branchline.settings', '{');
+
+  await renderApp(buildDataset(), services);
+
+  expect(screen.getByText('Acme')).toBeOnTheScreen();
+});
