@@ -1,11 +1,7 @@
-import { test, type Page } from '@playwright/test';
-import { fillField, openPreview, tapButton } from '../browser/previewPage';
+import { test } from '@playwright/test';
+import { openPeopleTab } from '../browser/peoplePage';
+import { fillField, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
-
-async function openPeopleTab(page: Page, query?: string): Promise<void> {
-  await openPreview(page, query);
-  await page.getByRole('tab', { name: 'People' }).tap();
-}
 
 test('first person', async ({ page }) => {
   await openPeopleTab(page);

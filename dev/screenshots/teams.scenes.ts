@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
-import { fillField, openPreview, tapButton } from '../browser/previewPage';
+import { tapCard } from '../browser/chartPage';
+import { fillField, openChart, openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
 
 const SEARCH_LABEL = 'Search or type a new name';
@@ -23,7 +24,7 @@ test('team setup', async ({ page }) => {
   await page.getByRole('radio', { name: 'Amara Okafor' }).tap();
   await fillField(page, SEARCH_LABEL, 'Noor Bakker');
   await captureScreen(page, 'team-new-person');
-  await tapButton(page, /^Add "Noor Bakker"/);
+  await tapButton(page, 'Add Noor Bakker, New person');
   for (const name of ['Aiden', 'Ben Adler']) await page.getByRole('checkbox', { name }).tap();
   await captureScreen(page, 'team-members');
   await tapButton(page, 'Create team of 4');
@@ -31,6 +32,17 @@ test('team setup', async ({ page }) => {
   await tapButton(page, 'Back');
   await openEmailTeam(page, 'Summer fair');
   await captureScreen(page, 'team-email');
+});
+
+test('add people', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await openChart(page, 'Charity run crew');
+  await tapCard(page, 'Race Director');
+  await tapButton(page, 'Add people');
+  for (const name of ['Aiden', 'Anaïs']) await page.getByRole('checkbox', { name }).tap();
+  await captureScreen(page, 'team-add-people');
+  await tapButton(page, 'Add 2 people');
+  await captureScreen(page, 'team-people-added');
 });
 
 test('team without people', async ({ page }) => {

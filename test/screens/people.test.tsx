@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { Person } from '../../src/domain/records/schemas';
+import { buildCompany } from '../builders/company';
 import { buildDataset, buildPerson, buildPosition } from '../builders/records';
 import { fillField, pressButton, pressControl } from '../support/app';
+import { CANVAS_SIZE, getCardPoint, layOutCanvas } from '../support/chart';
 import { deleteCurrentPerson, renderPeopleTab } from '../support/people';
 
 const PEOPLE = [
@@ -136,6 +138,16 @@ describe('person detail', () => {
     await pressControl('link', /Phone$/);
 
     expect(screen.getByText("Couldn't call this number from this device.")).toBeOnTheScreen();
+  });
+
+  test('a position opens its chart centered on that card', async () => {
+    await renderPeopleTab(buildCompany().dataset);
+    await pressButton(/^Mei Tanaka/);
+
+    await pressButton('Manager, Acme, Standard');
+    await layOutCanvas();
+
+    expect(getCardPoint('Manager').x).toBeCloseTo(CANVAS_SIZE.width / 2);
   });
 
   test('a person with 500 positions mounts fewer than 50 rows', async () => {

@@ -47,8 +47,8 @@ export function CandidateList({ organizationId, selection, mode, header }: Candi
       <RowGroup>
         <Row
           icon="account-plus-outline"
-          label={`Add "${formatPersonName(newName)}"`}
-          detail="As a new person"
+          label={`Add ${formatPersonName(newName)}`}
+          detail="New person"
           maxLines={2}
           onPress={() => chooseCandidate(selection.createCandidate(newName))}
         />
@@ -57,13 +57,13 @@ export function CandidateList({ organizationId, selection, mode, header }: Candi
   }
 
   function renderRow(candidate: TeamCandidate): ReactElement {
-    const [heldPosition] = listHeldPositions(dataset, candidate.id, organizationId);
+    const heldTitles = listHeldPositions(dataset, candidate.id, organizationId).map(({ title }) => title);
     return (
       <SelectableRow
         role={mode === 'lead' ? 'radio' : 'checkbox'}
         leading={<Avatar person={candidate} />}
         label={formatPersonName(candidate)}
-        detail={heldPosition ? `Already here as ${heldPosition.title}` : candidate.jobNote}
+        detail={heldTitles.length > 0 ? `Holds ${heldTitles.join(', ')}` : candidate.jobNote}
         maxLines={1}
         trailing={candidate.isNew && <Tag label="New" tone="info" />}
         isChecked={mode === 'members' && memberIds.has(candidate.id)}
