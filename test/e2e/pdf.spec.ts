@@ -23,10 +23,12 @@ async function loadDocument(page: Page, records: RecordLists, pageSize?: PageSiz
   return document;
 }
 
-/** Prints `page` to PDF and returns the text of each PDF page. */
-async function extractPageTexts(page: Page) {
+/** Prints `page` to PDF and returns the text of each PDF page. `flags` are passed to pdftotext. */
+async function extractPageTexts(page: Page, flags: string[] = []) {
   const input = await page.pdf({ preferCSSPageSize: true });
-  return execFileSync('pdftotext', ['-raw', '-', '-'], { input, encoding: 'utf8' }).split('\f').slice(0, -1);
+  return execFileSync('pdftotext', [...flags, '-', '-'], { input, encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1);
 }
 
 /** Removes white space, which depends on line wrapping, and the direction marks that pdftotext adds. */
@@ -38,7 +40,9 @@ for (const [name, records] of CHARTS) {
   test(`the PDF of ${name} contains each name and title`, async ({ page }) => {
     await loadDocument(page, records);
 
-    const pdfText = removeSeparators((await extractPageTexts(page)).join(''));
+    // `-raw` keeps the lines of a card together, and the default mode keeps right-to-left words in reading order.
+    const pageTexts = [...(await extractPageTexts(page, ['-raw'])), ...(await extractPageTexts(page))];
+    const pdfText = removeSeparators(pageTexts.join(''));
 
     const expectedTexts = [...records.people.map(formatPersonName), ...records.positions.map(({ title }) => title)];
     expect(expectedTexts.filter((text) => !pdfText.includes(removeSeparators(text)))).toEqual([]);

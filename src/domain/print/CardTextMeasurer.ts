@@ -28,7 +28,7 @@ function countLines({ titleLines, holderLines }: CardText): number {
   return titleLines.length + holderLines.length;
 }
 
-/** The print fonts have two weights and the title always uses the heavier one, so the bold style applies to the name. */
+/** The print fonts have two weights and the title is always bold, so the bold style applies to the name. */
 function getHolderFont(position: Position): Font {
   return position.style.bold ? CHART_BOLD_FONT : CHART_FONT;
 }

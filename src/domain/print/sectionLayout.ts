@@ -19,6 +19,8 @@ export interface SectionContext {
 
 export interface SectionLayout {
   layout: TreeLayout;
+  /** The scale of the section on a page of its own. */
+  scale: number;
   /** The positions of the section below its root. */
   descendants: readonly Position[];
   /** The members of `descendants` whose reports are left to another section. */
@@ -27,6 +29,12 @@ export interface SectionLayout {
 
 /** The column heights that the compact layout tries. */
 const STACK_SIZES = [3, 5, 7, 10, 14];
+
+/** Returns `STACK_SIZES` up to the first one that holds the largest team. Higher values give the same layout. */
+function listStackSizes(tree: PositionTree): number[] {
+  const largestTeamSize = findMaximum([...tree.childrenByParentId.values()], (team) => team.length);
+  return STACK_SIZES.filter((_, index) => (STACK_SIZES[index - 1] ?? 0) < largestTeamSize);
+}
 
 function getFittingScale({ bounds }: TreeLayout, area: Size): number {
   const height = bounds.height + 2 * BADGE_OVERHANG + SOURCE_REFERENCE_HEIGHT;
@@ -68,10 +76,11 @@ export function fitSectionLayout(
   const stackGap = CHART_SPACING.stackGap + (hasStackedReferences ? BADGE_OVERHANG : 0);
   const metrics = { ...CHART_SPACING, cardWidth, cardHeight, stackGap };
 
-  const layout = (isCompact ? STACK_SIZES : [undefined])
+  const layout = (isCompact ? listStackSizes(sectionTree) : [undefined])
     .map((maxStackSize) =>
       omitPlaceholders(computeTreeLayout(sectionTree, { metrics, rootId: root.id, maxStackSize }), placeholders),
     )
     .reduce((best, candidate) => (getFittingScale(candidate, area) > getFittingScale(best, area) ? candidate : best));
-  return getFittingScale(layout, area) >= MIN_SCALE ? { layout, descendants, continuedManagers } : undefined;
+  const scale = getFittingScale(layout, area);
+  return scale >= MIN_SCALE ? { layout, scale, descendants, continuedManagers } : undefined;
 }

@@ -1,6 +1,7 @@
 import type { TreeLayout } from '../layout/treeLayout';
 import { listChildren, listSubtree } from '../records/positionTree';
 import type { Position } from '../records/schemas';
+import { MIN_OVERVIEW_SCALE, MIN_SCALE } from './chartMetrics';
 import { fitSectionLayout, type SectionContext, type SectionLayout } from './sectionLayout';
 import { getSubtreeExtent } from './subtreeExtent';
 
@@ -44,10 +45,15 @@ function fitReportPrefix(root: Position, reports: readonly Position[], context: 
 }
 
 /**
- * Adds the subtrees below `teamSection` that still fit, smallest first. A subtree that fits a page of its own is added
- * whole or not at all. A larger one must be split anyway, so it is added one team at a time.
+ * Adds the subtrees below `teamSection` that fit at `minScale`, smallest first. A subtree that fits a page of its own
+ * is added whole or not at all. A larger one must be split anyway, so it is added one team at a time.
  */
-function addSubtrees(root: Position, teamSection: SectionLayout, context: SectionContext): SectionLayout {
+function addSubtrees(
+  root: Position,
+  teamSection: SectionLayout,
+  minScale: number,
+  context: SectionContext,
+): SectionLayout {
   const countPositions = ({ id }: Position): number => getSubtreeExtent(context.tree, id).positionCount;
   const listManagers = (team: readonly Position[]): Position[] =>
     team
@@ -61,20 +67,21 @@ function addSubtrees(root: Position, teamSection: SectionLayout, context: Sectio
     const additions = subtree?.descendants ?? listChildren(context.tree, manager.id);
     if (section.descendants.length + additions.length >= MAX_CARDS_PER_PAGE) continue;
     const candidate = fitSectionLayout(root, [...section.descendants, ...additions], context);
-    if (!candidate) continue;
+    if (!candidate || candidate.scale < minScale) continue;
     section = candidate;
     if (!subtree) managerQueue.push(...listManagers(additions));
   }
   return section;
 }
 
-function fillSection({ root, firstReportIndex }: SectionRequest, context: SectionContext): SectionLayout {
+function fillSection({ root, source, firstReportIndex }: SectionRequest, context: SectionContext): SectionLayout {
   const subtree = firstReportIndex === 0 ? fitSubtree(root, context) : undefined;
   if (subtree) return subtree;
   const reports = listChildren(context.tree, root.id).slice(firstReportIndex, firstReportIndex + MAX_CARDS_PER_PAGE);
   const teamSection = fitSectionLayout(root, reports, context);
-  if (teamSection) return addSubtrees(root, teamSection, context);
-  return fitReportPrefix(root, reports, { ...context, stacksContinuedManagers: true });
+  if (!teamSection) return fitReportPrefix(root, reports, { ...context, stacksContinuedManagers: true });
+  const minScale = source ? MIN_SCALE : Math.min(MIN_OVERVIEW_SCALE, teamSection.scale);
+  return addSubtrees(root, teamSection, minScale, context);
 }
 
 /** Splits the chart into sections in reading order: its roots first, then the continuations in pre-order. */

@@ -119,7 +119,7 @@ describe.each(PAGE_SIZE_NAMES)('page counts on %s', (pageSize) => {
   test.each([
     [150, 4],
     [1000, 24],
-  ])('the median for %i positions is at most %i', (positionCount, maxPageCount) => {
+  ])('the median of 15 seeds for %i positions is at most %i', (positionCount, maxPageCount) => {
     expect(listPageCounts(positionCount, 15)[7]).toBeLessThanOrEqual(maxPageCount);
   });
 });
@@ -147,6 +147,19 @@ test('a mark is drawn with the card of its position', () => {
   const lines = drawChart(records, { marks }).pages.flatMap(listLines);
 
   expect(lines).toEqual(['Position 0', 'Person (0)', 'Moved', 'Position 1', 'Person (1)']);
+});
+
+test.each(PAGE_SIZE_NAMES)('a manager and a report with the longest texts share one %s page', (pageSize) => {
+  // Each word fills just over half a line, which maximizes the line count.
+  const text = `${'김'.repeat(11)} `.repeat(7).slice(0, MAX_LENGTH.title);
+  const { organizations, positions, people } = buildChartRecords(2, (index) => index - 1);
+  const records = {
+    organizations,
+    positions: positions.map((position) => ({ ...position, title: text })),
+    people: people.map((person) => ({ ...person, firstName: text, lastName: text })),
+  };
+
+  expect(drawChart(records, { pageSize }).pages).toHaveLength(1);
 });
 
 test('a chain of 10,000 positions prints to its end', () => {
