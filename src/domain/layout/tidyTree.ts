@@ -88,13 +88,13 @@ function executeShifts(siblings: readonly TidyNode[]): void {
 
 /** Places the already arranged subtrees of `parent` side by side, and centers `parent` over them. */
 function arrangeChildren(parent: TidyNode): void {
-  const firstChild = parent.children[0];
+  const { children } = parent;
+  const firstChild = children[0];
   if (!firstChild) return;
   let leftSibling = firstChild;
   let defaultAncestor = firstChild;
   let hasGrandchildren = false;
-  for (const child of parent.children) {
-    if (child === firstChild) continue;
+  for (let child = children[1]; child; child = children[child.siblingIndex + 1]) {
     const x = leftSibling.x + child.separation;
     child.modifier = x - child.x;
     child.x = x;
@@ -104,7 +104,7 @@ function arrangeChildren(parent: TidyNode): void {
     }
     leftSibling = child;
   }
-  if (hasGrandchildren) executeShifts(parent.children);
+  if (hasGrandchildren) executeShifts(children);
   parent.nextLeft = firstChild;
   parent.nextRight = leftSibling;
   parent.x = (firstChild.x + leftSibling.x) / 2;
@@ -113,10 +113,11 @@ function arrangeChildren(parent: TidyNode): void {
 /** Sets `x` on each node of one tree. `parents` lists the nodes that have children, each before its descendants. */
 export function arrangeTidyTree(parents: readonly TidyNode[]): void {
   for (const parent of parents.slice().reverse()) arrangeChildren(parent);
-  for (const { children, modifier } of parents) {
-    for (const child of children) {
-      child.x += modifier;
-      child.modifier += modifier;
-    }
+  for (const node of parents) {
+    const offset = node.modifier + (node.parent?.modifier ?? 0);
+    node.modifier = offset;
+    node.children.forEach((child) => {
+      child.x += offset;
+    });
   }
 }

@@ -50,6 +50,7 @@ interface WorkingNode<Content = Position> extends TidyNode {
 type ParentNode = WorkingNode<Position | null>;
 
 const NO_NODES: readonly WorkingNode[] = [];
+const EMPTY_BOUNDS: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
 function createNode<Content>(
   position: Content,
@@ -107,16 +108,18 @@ function createTeamNodes(
   });
 }
 
-function measureBounds(nodes: readonly LayoutNode[], { cardWidth, cardHeight, stackIndent }: LayoutMetrics): Rect {
-  if (nodes.length === 0) return { x: 0, y: 0, width: 0, height: 0 };
+/** Only the first and the last card of a team can be outermost, so `parents` are enough to find the bounds. */
+function measureBounds(parents: readonly ParentNode[], { cardWidth, cardHeight, stackIndent }: LayoutMetrics): Rect {
   let minX = Infinity;
   let maxX = -Infinity;
   let maxY = 0;
-  for (const { x, y, isStacked } of nodes) {
-    const indentedX = isStacked ? x - stackIndent : x;
-    if (indentedX < minX) minX = indentedX;
-    if (x > maxX) maxX = x;
-    if (y > maxY) maxY = y;
+  for (const { children } of parents) {
+    const firstChild = children[0];
+    const lastChild = children.at(-1);
+    if (!firstChild || !lastChild) return EMPTY_BOUNDS;
+    minX = Math.min(minX, firstChild.isStacked ? firstChild.x - stackIndent : firstChild.x);
+    maxX = Math.max(maxX, lastChild.x);
+    maxY = Math.max(maxY, lastChild.y);
   }
   return { x: minX - cardWidth / 2, y: 0, width: maxX - minX + cardWidth, height: maxY + cardHeight };
 }
@@ -124,22 +127,24 @@ function measureBounds(nodes: readonly LayoutNode[], { cardWidth, cardHeight, st
 /** Lays out `tree` from the top down, with several roots side by side. `bounds.x` can have any value. */
 export function computeTreeLayout(tree: PositionTree, options: LayoutOptions): TreeLayout {
   const { metrics, rootId = null, isExpanded } = options;
+  const { childrenByParentId } = tree;
   const virtualRoot = createNode(null, null, 0, -(metrics.cardHeight + metrics.levelGap), 0, false);
   virtualRoot.children = createTeamNodes(tree, virtualRoot, listRoots(tree, rootId), options);
 
   const parents: ParentNode[] = [virtualRoot];
-  const nodes = [...virtualRoot.children];
-  // `nodes` is also the breadth-first queue: the loop reaches the nodes that it appends.
-  for (const node of nodes) {
-    const team = tree.childrenByParentId.get(node.position.id);
-    if (team && isExpanded?.(node.position) !== false) node.children = createTeamNodes(tree, node, team, options);
-    if (node.children === NO_NODES) continue;
-    parents.push(node);
-    for (const child of node.children) nodes.push(child);
+  const nodes: LayoutNode[] = [];
+  // `parents` is also the breadth-first queue: the loop reaches the nodes that it appends.
+  for (const parent of parents) {
+    parent.children.forEach((node) => {
+      nodes.push(node);
+      const team = childrenByParentId.get(node.position.id);
+      if (team && isExpanded?.(node.position) !== false) node.children = createTeamNodes(tree, node, team, options);
+      if (node.children !== NO_NODES) parents.push(node);
+    });
   }
 
   arrangeTidyTree(parents);
-  return { nodes, bounds: measureBounds(nodes, metrics), metrics };
+  return { nodes, bounds: measureBounds(parents, metrics), metrics };
 }
 
 export function getCardRect(node: LayoutNode, { cardWidth, cardHeight }: LayoutMetrics): Rect {

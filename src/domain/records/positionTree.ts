@@ -1,4 +1,4 @@
-import { compareStrings, groupByKey, indexById } from '../../utils/collections';
+import { compareStrings } from '../../utils/collections';
 import type { Position } from './schemas';
 
 /** The live positions of one organization, as a forest with no cycle and no dangling parent. */
@@ -29,9 +29,16 @@ function compareSiblings(left: Position, right: Position): number {
 
 /** Indexes `positions`, which must already form a valid forest. */
 export function createPositionTree(positions: readonly Position[]): PositionTree {
-  const childrenByParentId = groupByKey(positions, (position) => position.parentId);
+  const positionsById = new Map<string, Position>();
+  const childrenByParentId = new Map<string | null, Position[]>();
+  positions.forEach((position) => {
+    positionsById.set(position.id, position);
+    const siblings = childrenByParentId.get(position.parentId);
+    if (siblings) siblings.push(position);
+    else childrenByParentId.set(position.parentId, [position]);
+  });
   for (const siblings of childrenByParentId.values()) siblings.sort(compareSiblings);
-  return { positions: indexById(positions), childrenByParentId };
+  return { positions: positionsById, childrenByParentId };
 }
 
 export const EMPTY_TREE = createPositionTree([]);
