@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 import { getCardCenter, liftCard, tapCard } from '../browser/chartPage';
-import { fillField, openChart, openPreview, tapButton } from '../browser/previewPage';
+import { fillField, getButton, openChart, openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
 
 async function openSampleChart(page: Page): Promise<void> {
@@ -23,6 +23,7 @@ test('chart and drag', async ({ page }) => {
   await captureScreen(page, 'chart-drag');
   await touch.release();
   await tapButton(page, 'Undo');
+  await getButton(page, 'Redo').waitFor();
 
   const rootTouch = await liftCard(page, 'Managing Director');
   await rootTouch.moveTo([await getCardCenter(page, 'Head of Product')]);
