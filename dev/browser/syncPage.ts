@@ -5,5 +5,5 @@ import { tapButton } from './previewPage';
 export async function connectDropbox(page: Page): Promise<void> {
   await tapButton(page, 'Settings');
   await tapButton(page, 'Connect');
-  await page.getByText(/^Last synced/).waitFor();
+  await page.getByText(/^Synced today/).waitFor();
 }

@@ -54,6 +54,7 @@ test('restore', async ({ page }) => {
   await openPreview(page, 'dropbox=renamed');
   await captureScreen(page, 'sync-overwritten-header');
   await tapButton(page, 'Settings');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'sync-overwritten');
   await openPreview(page);
   await tapButton(page, 'More, Renamed elsewhere 2');

@@ -75,7 +75,7 @@ describe('sync', () => {
     await pressButton('Reconnect');
 
     expect(screen.queryByText(/signed you out/)).not.toBeOnTheScreen();
-    expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Synced today/)).toBeOnTheScreen();
   });
 
   test('Disconnect signs out after a confirmation', async () => {

@@ -2,7 +2,7 @@ import type { Dataset } from '../../src/domain/records/dataset';
 import { openConnectedDevice } from '../builders/syncDevice';
 import { advanceTime, pressButton, renderApp } from './app';
 
-/** Starts the app, connects it in Settings and stays there. `otherDevice` shares the remote file and has a later clock. */
+/** Starts the app and connects it in Settings. `otherDevice` shares the remote file, and its clock is ahead. */
 export async function renderConnectedApp(dataset: Dataset) {
   const app = await renderApp(dataset);
   const { syncProvider, deviceEvents } = app.services;

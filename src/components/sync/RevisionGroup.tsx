@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useRevisions } from '../../hooks/sync/useRevisions';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { formatNumber } from '../../utils/text';
-import { Chip } from '../common/Chip';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { BackupRow, formatBackupName } from './BackupRow';
+import { LoadStatusRow } from './LoadStatusRow';
 
 export function RevisionGroup(): ReactElement {
   const now = useCurrentTime();
@@ -28,16 +27,12 @@ export function RevisionGroup(): ReactElement {
           />
         );
       })}
-      {status === 'loading' && (
-        <Row icon="dropbox" tone="neutral" label="Loading versions…" trailing={<ActivityIndicator size={20} />} />
-      )}
-      {status === 'failed' && (
-        <Row
-          icon="cloud-off-outline"
-          tone="warning"
-          label="Couldn't load versions"
-          detail={lastError === 'unauthorized' ? 'Reconnect Dropbox in Settings.' : 'Check your connection.'}
-          trailing={<Chip label="Retry" onPress={loadNextPage} />}
+      {status !== 'loaded' && (
+        <LoadStatusRow
+          status={status}
+          itemsName="versions"
+          failureDetail={lastError === 'unauthorized' ? 'Reconnect Dropbox in Settings.' : 'Check your connection.'}
+          onRetry={loadNextPage}
         />
       )}
       {status === 'loaded' && hasMore && (

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import type { SnapshotReason } from '../../domain/backup/backup';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useSnapshots } from '../../hooks/sync/useSnapshots';
 import type { Tone } from '../../styles/theme';
 import { formatCount } from '../../utils/text';
-import { Chip } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { BackupRow, formatBackupName } from './BackupRow';
+import { LoadStatusRow } from './LoadStatusRow';
 
 const REASON_DISPLAY: Record<SnapshotReason, { description: string; icon: IconName; tone: Tone }> = {
   daily: { description: "Before the day's edits", icon: 'calendar-today-outline', tone: 'accent' },
@@ -37,17 +36,7 @@ export function SnapshotGroup(): ReactElement {
           />
         );
       })}
-      {status === 'loading' && (
-        <Row icon="cellphone" tone="neutral" label="Loading snapshots…" trailing={<ActivityIndicator size={20} />} />
-      )}
-      {status === 'failed' && (
-        <Row
-          icon="alert-circle-outline"
-          tone="warning"
-          label="Couldn't load snapshots"
-          trailing={<Chip label="Retry" onPress={loadSnapshots} />}
-        />
-      )}
+      {status !== 'loaded' && <LoadStatusRow status={status} itemsName="snapshots" onRetry={loadSnapshots} />}
       {status === 'loaded' && snapshots.length === 0 && (
         <Row
           icon="cellphone"

@@ -16,7 +16,7 @@ import { SYNC_ERROR_DISPLAY } from './syncErrorDisplay';
 function describeConnection({ connected, status, lastSyncAt }: SyncState, now: number): string {
   if (!connected) return 'Not connected';
   if (status === 'syncing') return 'Syncing…';
-  return lastSyncAt === null ? 'Not synced yet' : `Last synced ${formatRelativeDayAndTime(lastSyncAt, now)}`;
+  return lastSyncAt === null ? 'Not synced yet' : `Synced ${formatRelativeDayAndTime(lastSyncAt, now)}`;
 }
 
 export function SyncSection(): ReactElement {
