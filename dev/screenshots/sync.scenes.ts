@@ -1,5 +1,5 @@
 import { test, type Page } from '@playwright/test';
-import { fillField, openPreview, tapButton } from '../browser/previewPage';
+import { fillField, getButton, openPreview, tapButton } from '../browser/previewPage';
 import { connectDropbox } from '../browser/syncPage';
 import { captureScreen } from './capture';
 
@@ -8,7 +8,7 @@ async function renameOrganization(page: Page, name: string, newName: string): Pr
   await tapButton(page, 'Rename or change kind');
   await fillField(page, 'Name', newName);
   await tapButton(page, 'Save');
-  await page.getByRole('button', { name: `More, ${newName}` }).waitFor();
+  await getButton(page, 'Save').waitFor({ state: 'hidden' });
 }
 
 test('connection', async ({ page }) => {

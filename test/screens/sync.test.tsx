@@ -185,6 +185,17 @@ describe('restore', () => {
     ]);
   });
 
+  test('a restore adds its revision to the list', async () => {
+    const { services } = await renderConnectedApp(dataset);
+    services.filePicker.setNextFile('backup.json', otherDocument);
+    await pressButton('Restore from backup');
+    await pressButton(/^Choose a backup file/);
+
+    await pressButton('Restore');
+
+    expect(screen.getByLabelText(/Earlier version/)).toBeOnTheScreen();
+  });
+
   test('Retry lists the revisions after a failure', async () => {
     const { remote } = await renderConnectedApp(dataset);
     remote.failure = 'offline';

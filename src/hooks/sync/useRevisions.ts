@@ -8,7 +8,7 @@ interface RevisionList extends RevisionPage {
 
 /** Lists the Dropbox revisions page by page. After a failure, `loadNextPage` retries the same page. */
 export function useRevisions(): RevisionList & { loadNextPage: () => void } {
-  const { sync, backups } = useSession();
+  const { store, sync, backups } = useSession();
   const [list, setList] = useState<RevisionList>({ status: 'loading', revisions: [], hasMore: false });
 
   const appendPage = useCallback(
@@ -22,8 +22,15 @@ export function useRevisions(): RevisionList & { loadNextPage: () => void } {
 
   useEffect(() => {
     // The sync also makes the preview of a restore include the latest records of other devices.
-    void sync.requestSync().then(() => appendPage([]));
-  }, [sync, appendPage]);
+    function loadFirstPage(): void {
+      void sync.requestSync().then(() => appendPage([]));
+    }
+    loadFirstPage();
+    // A restore or a merge means that there is a newer revision.
+    return store.state.subscribe(({ dataset }, previous) => {
+      if (dataset !== previous.dataset) loadFirstPage();
+    });
+  }, [store, sync, appendPage]);
 
   function loadNextPage(): void {
     setList({ ...list, status: 'loading' });
