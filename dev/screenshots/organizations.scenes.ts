@@ -27,6 +27,9 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'organizations-long-name');
   await tapButton(page, 'Settings');
   await captureScreen(page, 'settings');
+  await tapButton(page, 'Help and privacy');
+  await tapButton(page, 'Gestures');
+  await captureScreen(page, 'help');
 });
 
 test('recovery', async ({ page }) => {

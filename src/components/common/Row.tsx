@@ -27,6 +27,7 @@ export interface RowProps {
   disabled?: boolean;
   role?: Role;
   isChecked?: boolean;
+  isExpanded?: boolean;
   /** Replaces the default, which joins `label`, `detail` and `value`. */
   accessibilityLabel?: string;
 }
@@ -63,6 +64,7 @@ export function Row(props: RowProps): ReactElement {
       role={props.role ?? 'button'}
       aria-label={props.accessibilityLabel ?? [label, detail, value].filter(Boolean).join(', ')}
       aria-checked={props.isChecked}
+      aria-expanded={props.isExpanded}
       disabled={props.disabled}
       onPress={() => onPress()}
       style={styles.row}
