@@ -77,6 +77,17 @@ test('a move made while zoomed out is still there after a reload', async ({ page
   await expect(getCard(page, 'Head of Sales, Luis Ortega, 2 direct reports')).toBeVisible();
 });
 
+test('a second drag works directly after the first', async ({ page }) => {
+  await openSeededChart(page);
+  await tapButton(page, 'Fit to screen');
+  await dragCard(page, 'Data Engineer', 'Brand Designer');
+  await getCard(page, 'Brand Designer, Chloe Park, 1 direct report').waitFor();
+
+  await dragCard(page, 'Data Engineer', 'Design Lead');
+
+  await expect(getCard(page, 'Design Lead, Open, 3 direct reports')).toBeVisible();
+});
+
 test('the target of a drag is named', async ({ page }) => {
   await openSeededChart(page);
   await tapButton(page, 'Fit to screen');
