@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDataset } from '../builders/records';
-import { pressButton, pressControl, renderApp } from '../support/app';
+import { pressButton, renderApp } from '../support/app';
 import { createTestServices } from '../support/createTestServices';
 
 test('Retry opens the stored data after the database failed to open', async () => {
