@@ -14,8 +14,8 @@ test('spreadsheet preview', async ({ page }) => {
   await openPreview(page);
   await chooseImportFile(page, 'dev/sample-data/staff-list.csv');
   await captureScreen(page, 'import');
-  await tapButton(page, /^More, /);
-  await page.getByText('Imported without it').scrollIntoViewIfNeeded();
+  await tapButton(page, 'More columns');
+  await page.getByText('was left out').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-rows-to-check');
   await tapButton(page, /^Reports to/);
   await captureScreen(page, 'import-column-picker');

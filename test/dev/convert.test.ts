@@ -56,7 +56,7 @@ test('the command prints the export to stdout and the rows to check to stderr', 
 
   expect(status).toBe(0);
   expect(JSON.parse(stdout).positions).toHaveLength(8);
-  expect(stderr).toContain('staff-list.csv: Row 9: manager "lena@example.com" not found');
+  expect(stderr).toContain('staff-list.csv: Row 9: manager not found');
 });
 
 test("the command prints the user's message for a rejected file and exits with 1", () => {

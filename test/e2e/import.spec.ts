@@ -7,7 +7,7 @@ import { serializeDocument } from '../../src/domain/records/document';
 test('an imported spreadsheet survives a reload', async ({ page }) => {
   await openPreview(page);
   await chooseImportFile(page, 'dev/sample-data/staff-list.csv');
-  await expect(page.getByText('Row 9: manager "lena@example.com" not found')).toBeVisible();
+  await expect(page.getByText('Row 9: manager not found')).toBeVisible();
   await tapButton(page, 'Import 8 positions');
   await expect(page.getByText('8 positions imported')).toBeVisible();
 

@@ -154,7 +154,7 @@ describe('a spreadsheet', () => {
     await pickFile('staff.csv', `Title,Manager\n${'Clerk,Nobody\n'.repeat(5000)}`);
 
     expect(screen.getByText('5,000 rows to check')).toBeOnTheScreen();
-    expect(screen.getAllByText(/manager "Nobody" not found/).length).toBeLessThan(50);
+    expect(screen.getAllByText(/No row matches "Nobody"/).length).toBeLessThan(50);
   });
 
   test('cannot be imported without a title or person column', async () => {

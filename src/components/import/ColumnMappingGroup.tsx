@@ -35,9 +35,9 @@ interface ColumnMappingGroupProps {
 export function ColumnMappingGroup({ spreadsheet, mapping, onChange }: ColumnMappingGroupProps): ReactElement {
   const openSheet = useOpenSheet();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isVisible = (field: MappingField): boolean =>
-    isExpanded || PRIMARY_FIELDS.includes(field) || (field === 'lastName' && mapping.lastName !== null);
-  const hiddenLabels = MAPPING_FIELDS.filter((field) => !isVisible(field)).map((field) => FIELD_DISPLAY[field].label);
+  const visibleFields = MAPPING_FIELDS.filter(
+    (field) => isExpanded || PRIMARY_FIELDS.includes(field) || mapping[field] !== null,
+  );
   const { rowNumber } = spreadsheet.header;
 
   function renderField(field: MappingField): ReactElement {
@@ -68,12 +68,11 @@ export function ColumnMappingGroup({ spreadsheet, mapping, onChange }: ColumnMap
       heading="Columns"
       footnote={rowNumber > 1 ? `The column names are in row ${rowNumber}. Rows above it are left out.` : undefined}
     >
-      {MAPPING_FIELDS.filter(isVisible).map(renderField)}
-      {!isExpanded && (
+      {visibleFields.map(renderField)}
+      {visibleFields.length < MAPPING_FIELDS.length && (
         <Row
           icon="dots-horizontal"
-          label="More"
-          value={hiddenLabels.join(', ')}
+          label="More columns"
           trailing={<Icon name="chevron-down" color="onSurfaceMuted" />}
           onPress={() => setIsExpanded(true)}
         />

@@ -49,6 +49,7 @@ export function ColumnPickerSheet(props: ColumnPickerSheetProps): ReactElement {
         renderRow={({ columnIndex, ...text }) => (
           <SelectableRow
             {...text}
+            icon={columnIndex === null ? 'minus' : 'table-column'}
             role="radio"
             maxLines={1}
             isChecked={columnIndex === selectedIndex}

@@ -25,7 +25,8 @@ export function SpreadsheetPreview({ header, fileName, initialPreview }: Spreads
   const { spreadsheet, options, plan, ...form } = useSpreadsheetImport(fileName, initialPreview);
   const { positionCount, personCount, openCount, levelCount } = getTreeStatistics(plan.tree);
   const issueRowCount = useMemo(() => new Set(plan.issues.map(({ rowNumber }) => rowNumber)).size, [plan]);
-  const mappingWarning = getMappingWarning(options.mapping);
+  const issueHeading = `${formatCount(issueRowCount, 'row')} to check`;
+  const warning = getMappingWarning(options.mapping) ?? (issueRowCount > 0 ? `${issueHeading}, listed below` : null);
 
   const summary = (
     <>
@@ -44,12 +45,9 @@ export function SpreadsheetPreview({ header, fileName, initialPreview }: Spreads
         autoCapitalize="words"
         returnKeyType="done"
       />
-      {mappingWarning !== null && <Banner tone="warning" icon="table-column" message={mappingWarning} />}
+      {warning !== null && <Banner tone="warning" icon="alert-outline" message={warning} />}
       <ColumnMappingGroup spreadsheet={spreadsheet} mapping={options.mapping} onChange={form.setColumn} />
       <MatchingGroup plan={plan} options={options} onChange={form.setOptions} />
-      {issueRowCount === 0 && mappingWarning === null && (
-        <Banner tone="accent" icon="check-circle-outline" message="No rows to check" />
-      )}
     </>
   );
   const importButton = (
@@ -67,7 +65,7 @@ export function SpreadsheetPreview({ header, fileName, initialPreview }: Spreads
         header={summary}
         items={plan.issues}
         getKey={(issue) => describeRowIssue(issue).label}
-        getHeading={() => `${formatCount(issueRowCount, 'row')} to check`}
+        getHeading={() => issueHeading}
         renderRow={(issue) => <Row icon="alert-outline" tone="warning" {...describeRowIssue(issue)} />}
       />
     </Screen>

@@ -1,16 +1,9 @@
-import { formatCount } from '../../utils/text';
 import type { ChangeSet, RecordChange } from '../editing/changeSet';
-import { COLLECTION_NAMES, type CollectionName } from '../records/dataset';
 import { hasSameContent } from '../records/recordContent';
+import { formatRecordCounts } from '../records/recordCounts';
 import type { DatasetRecord } from '../records/schemas';
 
 type ChangeFilter = (change: RecordChange<DatasetRecord>) => boolean;
-
-const SINGULAR_NOUNS: Record<CollectionName, string> = {
-  organizations: 'organization',
-  positions: 'position',
-  people: 'person',
-};
 
 const isAddition: ChangeFilter = ({ before }) => !before || before.deleted;
 const isUpdate: ChangeFilter = ({ before, after }) =>
@@ -18,13 +11,12 @@ const isUpdate: ChangeFilter = ({ before, after }) =>
 
 /** Returns a sentence such as `Added 2 positions and 1 person.`, or an empty string if no change passes `filter`. */
 function describeChanges(verb: string, changeSet: ChangeSet, filter: ChangeFilter): string {
-  const counts = COLLECTION_NAMES.flatMap((name) => {
-    const count = changeSet[name].filter(filter).length;
-    return count > 0 ? formatCount(count, SINGULAR_NOUNS[name], name) : [];
+  const counts = formatRecordCounts({
+    organizations: changeSet.organizations.filter(filter).length,
+    positions: changeSet.positions.filter(filter).length,
+    people: changeSet.people.filter(filter).length,
   });
-  const lastCount = counts.pop();
-  if (lastCount === undefined) return '';
-  return counts.length > 0 ? `${verb} ${counts.join(', ')} and ${lastCount}.` : `${verb} ${lastCount}.`;
+  return counts === '' ? '' : `${verb} ${counts}.`;
 }
 
 /** Tells the user what the JSON import that committed `changeSet` added and updated. */

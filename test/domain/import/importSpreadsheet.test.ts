@@ -27,7 +27,7 @@ describe('reporting lines', () => {
     const lines = [HEADER, '1,CEO,N/A', '2,CFO,9'];
 
     expect(importLines(lines).outline).toEqual(['CEO: (open)', 'CFO: (open)']);
-    expect(listIssueLabels(lines)).toEqual(['Row 3: manager "9" not found']);
+    expect(listIssueLabels(lines)).toEqual(['Row 3: manager not found']);
   });
 
   test('the first row of a cycle becomes a listed root', () => {
@@ -41,13 +41,13 @@ describe('reporting lines', () => {
     const lines = [HEADER, '1,CEO,', '1,Chair,', '2,CFO,1'];
 
     expect(importLines(lines).outline).toEqual(['CEO: (open)', '  CFO: (open)', 'Chair: (open)']);
-    expect(listIssueLabels(lines)).toContain('Row 3: ID "1" is repeated');
+    expect(listIssueLabels(lines)).toContain('Row 3: ID is repeated');
   });
 
   test('a manager name that matches several rows is listed', () => {
     const lines = ['Name,Title,Manager', 'Ann,CEO,', 'Ann,Chair,', 'Bo,CFO,Ann'];
 
-    expect(listIssueLabels(lines)).toEqual(['Row 4: several rows match "Ann"']);
+    expect(listIssueLabels(lines)).toEqual(['Row 4: several managers match']);
   });
 
   test('ids that differ in leading zeros are distinct', () => {
@@ -70,7 +70,7 @@ describe('reporting lines', () => {
   });
 
   test('issues with reporting lines are listed first', () => {
-    expect(listIssueLabels([HEADER, '1,,', '2,CFO,9'])).toEqual(['Row 3: manager "9" not found', 'Row 2: no title']);
+    expect(listIssueLabels([HEADER, '1,,', '2,CFO,9'])).toEqual(['Row 3: manager not found', 'Row 2: no title']);
   });
 });
 
@@ -122,7 +122,7 @@ describe('values', () => {
     const lines = ['Name,Title,Email', 'Ann,CEO,ALEE'];
 
     expect(importLines(lines).people).toMatchObject([{ email: null }]);
-    expect(listIssueLabels(lines)).toEqual(['Row 2: "ALEE" isn\'t an email']);
+    expect(listIssueLabels(lines)).toEqual(["Row 2: email isn't valid"]);
   });
 
   test('a line break in a title becomes a space', () => {

@@ -23,19 +23,22 @@ function quoteValue(value: string): string {
 function getIssueTexts(issue: RowIssue): [problem: string, outcome: string] {
   switch (issue.code) {
     case 'managerNotFound':
-      return [`manager ${quoteValue(issue.value)} not found`, 'Placed at the top of the chart'];
+      return ['manager not found', `No row matches ${quoteValue(issue.value)}; placed at the top of the chart`];
     case 'cycle':
       return ['ends up reporting to itself', 'Placed at the top of the chart'];
     case 'ambiguousManager':
-      return [`several rows match ${quoteValue(issue.value)}`, `Reports to the one in row ${issue.targetRowNumber}`];
+      return ['several managers match', `Reports to ${quoteValue(issue.value)} in row ${issue.targetRowNumber}`];
     case 'repeatedId':
-      return [`ID ${quoteValue(issue.value)} is repeated`, `Its reports go to row ${issue.targetRowNumber}`];
+      return [
+        'ID is repeated',
+        `Anyone who reports to ${quoteValue(issue.value)} goes under row ${issue.targetRowNumber}`,
+      ];
     case 'extraCells':
       return ['more cells than columns', 'Some values may be in the wrong column'];
     case 'missingTitle':
       return ['no title', `Named "${PLACEHOLDER_TITLE}"`];
     case 'invalidEmail':
-      return [`${quoteValue(issue.value)} isn't an email`, 'Imported without it'];
+      return ["email isn't valid", `${quoteValue(issue.value)} was left out`];
     case 'textTooLong':
       return [`${issue.field} is too long`, `Shortened; the full ${issue.field} is in Notes`];
     case 'notesTooLong':
