@@ -4,6 +4,7 @@ import { serializeDocument } from '../../src/domain/records/document';
 import { buildDataset, buildPerson, buildPosition } from '../builders/records';
 import { advanceTime, fillField, getControl, pressButton, pressControl, renderApp } from '../support/app';
 
+const WRITE_DELAY_MS = 2000;
 const STAFF_CSV = 'Name,Title,Manager,Office\nAnn Lee,CEO,,Oslo\nBo Chen,CFO,Ann Lee,Lima\nVacant,Clerk,Bo Chen,Lima';
 
 /** Starts the app on `dataset` and picks a file from Settings. */
@@ -145,7 +146,7 @@ describe('a spreadsheet', () => {
   test('finds the manager of a zero-padded reference once the switch is on', async () => {
     await pickFile('staff.csv', 'ID,Title,Manager\n1,CEO,\n2,CFO,1\n3,Clerk,002');
 
-    await pressControl('switch', /^Treat IDs 007 and 7 as the same/);
+    await pressControl('switch', /^Match ID 007 with 7/);
 
     expect(screen.getByLabelText('Levels: 3')).toBeOnTheScreen();
   });
@@ -171,6 +172,22 @@ describe('a spreadsheet', () => {
     await pressButton('Choose another file');
 
     expect(await screen.findByLabelText('Positions: 3')).toBeOnTheScreen();
+  });
+
+  test('does not open its chart if the user went back during the write', async () => {
+    const { services } = await pickFile('staff.csv', STAFF_CSV);
+    const executeSql = services.connection.execAsync.bind(services.connection);
+    jest.spyOn(services.connection, 'execAsync').mockImplementationOnce(async (sql) => {
+      await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+      await executeSql(sql);
+    });
+
+    await pressButton('Import 3 positions');
+    await pressButton('Back');
+    await advanceTime(WRITE_DELAY_MS);
+
+    expect(screen.getByText('3 positions imported')).toBeOnTheScreen();
+    expect(screen.getByText('Your data')).toBeOnTheScreen();
   });
 
   test('asks before discarding a typed name', async () => {

@@ -38,7 +38,7 @@ export function MatchingGroup({ plan, options, onChange }: MatchingGroupProps): 
       {zeroPaddedCount > 0 && (
         <SwitchRow
           icon="numeric"
-          label="Treat IDs 007 and 7 as the same"
+          label="Match ID 007 with 7"
           detail={`Finds the manager for ${formatCount(zeroPaddedCount, 'more row')}`}
           isOn={options.ignoreLeadingZeros}
           onChange={(ignoreLeadingZeros) => onChange({ ignoreLeadingZeros })}

@@ -23,7 +23,7 @@ export function fillOmittedKeys(dataset: Dataset, records: ImportedRecords): Rec
   };
 }
 
-/** Removes the deleted records that a copy of the sync file holds. Their subordinates move to the nearest live ancestor. */
+/** Removes the tombstones that a copy of the sync file holds. Their subordinates move to the nearest live ancestor. */
 function omitDeletedRecords(records: RecordLists): RecordLists {
   const organizations = records.organizations.filter(({ deleted }) => !deleted);
   const organizationIds = new Set(organizations.map(({ id }) => id));

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { organizationFormSchema } from '../../domain/editing/organizationEdits';
@@ -8,13 +8,13 @@ import { buildPreview, type ImportPreview } from '../../domain/import/spreadshee
 import { importSpreadsheet, proposeOrganizationName } from '../../domain/import/spreadsheet/importSpreadsheet';
 import type { ImportOptions } from '../../domain/import/spreadsheet/planImport';
 import { changeMapping } from '../../domain/import/spreadsheet/proposeMapping';
+import type { StackNavigation } from '../../navigation/routes';
 import { formatCount } from '../../utils/text';
 import { showToast } from '../common/toasts';
 import { useBusyTask } from '../common/useBusyTask';
 import { useDataset } from '../common/useDataset';
 import { useDialogs } from '../common/useDialogs';
 import { useEdits } from '../common/useEdits';
-import { useStackNavigation } from '../common/useStackNavigation';
 
 const nameFormSchema = organizationFormSchema.pick({ name: true });
 
@@ -29,7 +29,7 @@ interface SpreadsheetImport extends ImportPreview {
 
 /** Asks before the user leaves the screen with `hasChanges`. The `replace` that follows an import is let through. */
 function useDiscardConfirmation(hasChanges: boolean): void {
-  const navigation = useStackNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const { confirmAction } = useDialogs();
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
     const shouldLeave =
@@ -46,7 +46,7 @@ function useDiscardConfirmation(hasChanges: boolean): void {
 }
 
 export function useSpreadsheetImport(fileName: string, initialPreview: ImportPreview): SpreadsheetImport {
-  const navigation = useStackNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const people = useDataset((resolved) => resolved.people);
   const { applyEdit } = useEdits();
   const { isBusy, runTask } = useBusyTask();
@@ -66,7 +66,8 @@ export function useSpreadsheetImport(fileName: string, initialPreview: ImportPre
     const result = await applyEdit(importSpreadsheet, { name, spreadsheet, options });
     if (!result.ok) return;
     showToast(`${formatCount(spreadsheet.rows.length, 'position')} imported`);
-    navigation.dispatch(StackActions.replace('Chart', { organizationId: result.organizationId }));
+    // If the user went back during a long write, `replace` would remove the screen that they are on.
+    if (navigation.isFocused()) navigation.replace('Chart', { organizationId: result.organizationId });
   }
 
   return {

@@ -17,7 +17,7 @@ export type MappingField = (typeof MAPPING_FIELDS)[number];
 /** The column index of each field, or `null` if the field is not imported. */
 export type ColumnMapping = Readonly<Record<MappingField, number | null>>;
 
-export interface ColumnDescription {
+interface ColumnDescription {
   columnIndex: number;
   label: string;
   /** The first few distinct values. */

@@ -19,7 +19,7 @@ export function proposeOrganizationName(fileName: string): string {
   return truncateText(name.charAt(0).toUpperCase() + name.slice(1), MAX_LENGTH.organizationName);
 }
 
-/** Creates an organization from `spreadsheet`. It is planned again, because a sync can change the people after the preview. */
+/** Creates an organization from `spreadsheet`. It plans again, because a sync can change people after the preview. */
 export function importSpreadsheet(
   dataset: Dataset,
   { name, spreadsheet, options }: { name: string; spreadsheet: Spreadsheet; options: ImportOptions },
