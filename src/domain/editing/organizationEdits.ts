@@ -6,6 +6,7 @@ import { listSubtree, type PositionTree } from '../records/positionTree';
 import { getTree, resolveDataset, type ResolvedDataset } from '../records/resolveDataset';
 import { organizationSchema } from '../records/schemas';
 import { formatTimestamp } from '../records/timestamps';
+import { computeTreeChecksum } from '../records/treeChecksum';
 import { ChangeSetBuilder } from './ChangeSetBuilder';
 import type { EditContext, EditResult } from './edit';
 
@@ -68,11 +69,11 @@ export function createCopyName(resolved: ResolvedDataset, sourceName: string, la
 /** Inserts a draft that holds a copy of `tree`, the positions of `sourceOrgId`, and returns the draft's id. */
 export function insertDraft(
   builder: ChangeSetBuilder,
-  { name, sourceOrgId, tree }: { name: string; sourceOrgId: string; tree: PositionTree },
+  { tree, ...fields }: { name: string; sourceOrgId: string; sourceChecksum: string; tree: PositionTree },
   { now, createId }: EditContext,
 ): string {
   const orgId = createId();
-  builder.organizations.insert({ id: orgId, name, kind: 'draft', sourceOrgId, createdAt: formatTimestamp(now) });
+  builder.organizations.insert({ ...fields, id: orgId, kind: 'draft', createdAt: formatTimestamp(now) });
   const copyIds = new Map<string | null, string>();
   for (const position of listSubtree(tree, null)) {
     const id = createId();
@@ -93,6 +94,7 @@ export function copyAsDraft(
   if (!source) return { ok: false, error: 'organizationNotFound' };
   const name = createCopyName(resolved, source.name.replace(/ \(draft( \d+)?\)$/, ''), 'draft');
   const builder = new ChangeSetBuilder(dataset, context.now);
-  const draftId = insertDraft(builder, { name, sourceOrgId: source.id, tree: getTree(resolved, source.id) }, context);
+  const sourceLink = { sourceOrgId: source.id, sourceChecksum: computeTreeChecksum(dataset, source.id) };
+  const draftId = insertDraft(builder, { ...sourceLink, name, tree: getTree(resolved, source.id) }, context);
   return { ok: true, changeSet: builder.build(), draftId };
 }

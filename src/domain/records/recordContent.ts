@@ -25,7 +25,8 @@ export function hasSameContent(left: Fields, right: Fields): boolean {
     if (leftValue === rightValue || !isContentKey(key)) continue;
     if (!isObject(leftValue) || !isObject(rightValue) || !hasSameContent(leftValue, rightValue)) return false;
   }
-  return true;
+  // The only optional key, which the loop skips if `left` lacks it.
+  return left.sourceChecksum === right.sourceChecksum;
 }
 
 /** Returns the content of `record` as key-sorted JSON, which is identical on every device. */
@@ -35,5 +36,7 @@ export function serializeContent(record: DatasetRecord): string {
 
 /** Returns `record` with the per-device `collapsed` value of `local`, the version that it replaces. */
 export function copyViewState<Item extends DatasetRecord>(record: Item, local: Item): Item {
+  // Undo and restore spread the result over `local`, which would otherwise keep a key that `record` lacks.
+  if ('sourceChecksum' in local && !('sourceChecksum' in record)) return { ...record, sourceChecksum: undefined };
   return 'collapsed' in local ? { ...record, collapsed: local.collapsed } : record;
 }

@@ -30,6 +30,8 @@ export const organizationSchema = z.object({
   name: defineText(MAX_LENGTH.organizationName).min(1, 'Enter a name.'),
   kind: organizationKindSchema,
   sourceOrgId: idSchema.nullable(),
+  /** Only on a copy: the `computeTreeChecksum` of its source when it was created or last applied. */
+  sourceChecksum: z.hex().max(8).optional(),
   createdAt: timestampSchema,
 });
 
