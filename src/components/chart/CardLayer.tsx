@@ -12,7 +12,7 @@ import { PlacedCard } from './PlacedCard';
 
 export interface ChartContent extends ChartCanvasOptions {
   people: PeopleById;
-  /** Tags by position id, each drawn on its card with a ring of the same tone. */
+  /** Tags by position id, each drawn on its card with a border of the same tone. */
   marks?: ReadonlyMap<string, TagProps>;
 }
 
@@ -30,7 +30,7 @@ export function CardLayer({ content, nodes, drag, highlightAllOpen }: CardLayerP
 
   function getHaloTone(positionId: string): Tone | undefined {
     if (!activeDrag)
-      return marks?.get(positionId)?.tone ?? (positionId === revealRequest?.positionId ? 'accent' : undefined);
+      return positionId === revealRequest?.positionId ? (marks?.get(positionId)?.tone ?? 'accent') : undefined;
     if (positionId !== activeDrag.target?.id) return undefined;
     return activeDrag.subtreeIds.has(positionId) ? 'danger' : 'accent';
   }

@@ -47,6 +47,7 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
               shapeNodes={shapeNodes}
               cullingWindow={cullingWindow}
               zoom={renderedTransform}
+              marks={content.marks}
               highlightAllOpen={highlightAllOpen}
             />
             <CardLayer content={content} nodes={cardNodes} drag={drag} highlightAllOpen={highlightAllOpen} />

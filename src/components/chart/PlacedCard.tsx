@@ -8,7 +8,7 @@ import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { chartCardStyles } from '../../styles/chart/chartCard.styles';
 import { TONE_COLORS, type Tone } from '../../styles/theme';
 import { formatCount } from '../../utils/text';
-import { Tag, type TagProps } from '../common/Tag';
+import type { TagProps } from '../common/Tag';
 import { ChartCard } from './ChartCard';
 
 const MOVE_TRANSITION: CSSTransitionProperties = {
@@ -81,12 +81,8 @@ export const PlacedCard = memo(function PlacedCard(props: PlacedCardProps): Reac
         highlightAllOpen={highlightAllOpen}
         reportCount={reportCount}
         isExpanded={isExpanded}
+        mark={mark}
       />
-      {mark && (
-        <View style={styles.mark}>
-          <Tag {...mark} />
-        </View>
-      )}
     </Animated.View>
   );
 });

@@ -9,6 +9,8 @@ import type { Rect } from '../../domain/layout/geometry';
 import type { LayoutNode, TreeLayout } from '../../domain/layout/treeLayout';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
+import { TONE_COLORS } from '../../styles/theme';
+import type { TagProps } from '../common/Tag';
 
 const CONNECTOR_WIDTH = 1.5;
 const OVERVIEW_CONNECTOR_WIDTH = 0.75;
@@ -20,6 +22,8 @@ interface VectorLayerProps {
   /** The zoom for which `cullingWindow` was computed. */
   zoom: Zoom;
   highlightAllOpen: boolean;
+  /** If given, only the marked cards are colored. */
+  marks: ReadonlyMap<string, TagProps> | undefined;
 }
 
 /**
@@ -27,14 +31,16 @@ interface VectorLayerProps {
  * crashes near 100 MB, so the size is that of the culling window on the screen, which is the same at every zoom.
  */
 export const VectorLayer = memo(function VectorLayer(props: VectorLayerProps): ReactElement {
-  const { layout, shapeNodes, cullingWindow: area, highlightAllOpen } = props;
+  const { layout, shapeNodes, cullingWindow: area, highlightAllOpen, marks } = props;
   const { scale, scaleY } = props.zoom;
   const { colors } = useAppTheme();
   const styles = useStyles(chartCanvasStyles);
   const projection = { area, scale, scaleY };
-  const shapePaths = buildShapePaths(shapeNodes, layout.metrics, projection, (position) =>
-    getShapeColor(position, highlightAllOpen, colors),
-  );
+  const shapePaths = buildShapePaths(shapeNodes, layout.metrics, projection, (position) => {
+    if (!marks) return getShapeColor(position, highlightAllOpen, colors);
+    const mark = marks.get(position.id);
+    return mark ? colors[TONE_COLORS[mark.tone].foreground] : colors.connector;
+  });
   const placement = [{ translateX: area.x }, { translateY: area.y }, { scaleX: 1 / scale }, { scaleY: 1 / scaleY }];
 
   return (

@@ -22,7 +22,15 @@ export const chartCardStyles = defineStyles(({ colors }) => ({
     borderRadius: CARD_RADIUS,
   },
   dashedCard: { borderWidth: 1.5, borderStyle: 'dashed' },
-  avatar: { position: 'absolute', top: -CARD_AVATAR_SIZE / 2 },
+  markedCard: { borderWidth: 2, paddingHorizontal: 6 },
+  avatar: {
+    ...ROW,
+    justifyContent: 'center',
+    gap: 2,
+    position: 'absolute',
+    top: -CARD_AVATAR_SIZE / 2,
+    width: CHART_METRICS.cardWidth + CHART_METRICS.siblingGap,
+  },
   title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 17, textAlign: 'center', maxWidth: '100%' },
   holder: {
     fontFamily: FONT_FAMILIES.regular,
@@ -44,5 +52,5 @@ export const chartCardStyles = defineStyles(({ colors }) => ({
     paddingRight: 6,
   },
   collapsedToggle: { backgroundColor: colors.accent, borderColor: colors.accent },
-  mark: { position: 'absolute', bottom: CHART_METRICS.cardHeight + 10, alignSelf: 'center' },
+  mark: { ...ROW, gap: 3, height: 22, paddingLeft: 6, paddingRight: 8, borderRadius: RADIUS.pill },
 }));
