@@ -1,0 +1,47 @@
+import { test } from '@playwright/test';
+import { copyAsDraft } from '../browser/draftPage';
+import { openPreview, tapButton } from '../browser/previewPage';
+import { captureScreen } from './capture';
+
+test('a draft with changes', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await tapButton(page, 'Compare, Spring reorg');
+  await captureScreen(page, 'compare');
+  await tapButton(page, 'View');
+  await captureScreen(page, 'compare-people');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Moved:/);
+  await captureScreen(page, 'compare-after');
+  await page.getByRole('radio', { name: 'Before' }).tap();
+  await captureScreen(page, 'compare-before');
+  await page.getByRole('radio', { name: 'Changes' }).tap();
+  await tapButton(page, 'Apply to Harbor & Finch');
+  await captureScreen(page, 'compare-apply');
+  await tapButton(page, /^Apply( anyway)?$/);
+  await captureScreen(page, 'compare-applied');
+});
+
+test('no differences', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await copyAsDraft(page, 'Harbor & Finch');
+  await tapButton(page, 'Compare');
+  await captureScreen(page, 'compare-no-differences');
+  await tapButton(page, 'Compare with…');
+  await captureScreen(page, 'compare-with');
+});
+
+test('deleted source', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await tapButton(page, 'More, Harbor & Finch');
+  await tapButton(page, 'Delete organization');
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Compare, Spring reorg');
+  await captureScreen(page, 'compare-source-deleted');
+});
+
+test('no other organization', async ({ page }) => {
+  await openPreview(page, 'seed=edge-cases');
+  await tapButton(page, /^More,/);
+  await tapButton(page, 'Compare with…');
+  await captureScreen(page, 'compare-with-empty');
+});
