@@ -11,19 +11,15 @@ import { Banner } from './Banner';
 const BOTTOM_OFFSET = 92;
 const TOP_OFFSET = 8;
 
-function ToastMessage({ message, isError, action }: ToastContent): ReactElement {
+const ICONS = { accent: 'check-circle-outline', warning: 'alert-outline', danger: 'alert-circle-outline' } as const;
+
+function ToastMessage({ message, tone, action }: ToastContent): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles(feedbackStyles);
-  const tone = isError ? 'danger' : 'accent';
   return (
     <View role="status" style={styles.toastArea}>
       <View style={[styles.toast, { borderColor: colors[tone] }]}>
-        <Banner
-          tone={tone}
-          icon={isError ? 'alert-circle-outline' : 'check-circle-outline'}
-          message={message}
-          action={action}
-        />
+        <Banner tone={tone} icon={ICONS[tone]} message={message} action={action} />
       </View>
     </View>
   );

@@ -11,28 +11,33 @@ interface ToastAction {
 
 export interface ToastContent {
   message: string;
-  isError: boolean;
+  tone: 'accent' | 'warning' | 'danger';
   action?: ToastAction;
 }
 
-function presentToast(content: ToastContent): void {
-  AccessibilityInfo.announceForAccessibility(content.message);
-  Toast.show({
-    props: content,
-    position: Keyboard.isVisible() ? 'top' : 'bottom',
-    visibilityTime: content.isError || content.action ? EXTENDED_DURATION_MS : CONFIRMATION_DURATION_MS,
-  });
-}
-
-export function showToast(message: string, action?: ToastAction): void {
+function presentToast({ message, tone, action }: ToastContent): void {
   function handleActionPress(): void {
     Toast.hide();
     action?.onPress();
   }
 
-  presentToast({ message, isError: false, action: action && { label: action.label, onPress: handleActionPress } });
+  const content: ToastContent = { message, tone, action: action && { ...action, onPress: handleActionPress } };
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    props: content,
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
+    visibilityTime: tone === 'accent' && !action ? CONFIRMATION_DURATION_MS : EXTENDED_DURATION_MS,
+  });
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  presentToast({ message, tone: 'accent', action });
+}
+
+export function showWarningToast(message: string, action?: ToastAction): void {
+  presentToast({ message, tone: 'warning', action });
 }
 
 export function showErrorToast(message: string): void {
-  presentToast({ message, isError: true });
+  presentToast({ message, tone: 'danger' });
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { formatCount } from '../../utils/text';
-import { showToast } from '../common/toasts';
+import { showWarningToast } from '../common/toasts';
 import { useSession } from '../common/useSession';
 import { useStackNavigation } from '../common/useStackNavigation';
 
@@ -17,7 +17,7 @@ export function useOverwriteToast(): void {
       sync.state.subscribe(({ overwrittenEditCount }, previous) => {
         if (overwrittenEditCount <= previous.overwrittenEditCount) return;
         const action = { label: 'Review', onPress: () => navigation.navigate('Restore') };
-        showToast(describeOverwrittenEdits(overwrittenEditCount), action);
+        showWarningToast(describeOverwrittenEdits(overwrittenEditCount), action);
       }),
     [sync, navigation],
   );

@@ -1,9 +1,10 @@
+import { TaskQueue } from '../../utils/TaskQueue';
 import { migrateSchema } from './migrations';
 import type { SqlConnection } from './SqlConnection';
 
 /** Serializes all access to one SQLite connection. expo-sqlite takes no lock, so overlapping transactions corrupt. */
 export class Database {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   private constructor(private readonly connection: SqlConnection) {}
 
@@ -23,14 +24,11 @@ export class Database {
     task: (connection: SqlConnection) => Promise<Result>,
     onCommit?: (result: Result) => void,
   ): Promise<Result> {
-    const transaction = this.queueTail.then(async () => {
+    return this.queue.enqueueTask(async () => {
       const result = await this.executeTransaction(task);
       onCommit?.(result);
       return result;
     });
-    // The caller receives the rejection; the queue continues with the next task.
-    this.queueTail = transaction.catch(() => undefined);
-    return transaction;
   }
 
   private async executeTransaction<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getStatusAfterError, type SyncConflict, type SyncState } from '../../domain/sync/syncState';
+import { TaskQueue } from '../../utils/TaskQueue';
 import type { Database } from '../storage/Database';
 import type { DatasetStore } from '../store/DatasetStore';
 import type { SystemServices } from '../SystemServices';
@@ -18,7 +19,7 @@ export interface SyncDependencies {
 
 /** Holds the connection and the status that screens show. Sign-in, sign-out and rounds run one at a time. */
 export class SyncService {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   /** The round that is queued and has not started. */
   private pendingRound: Promise<void> | null = null;
 
@@ -97,10 +98,7 @@ export class SyncService {
 
   private enqueueTask(task: (provider: SyncProvider) => Promise<void>): Promise<void> {
     const { provider } = this.dependencies;
-    if (!provider) return Promise.resolve();
-    const result = this.queueTail.then(() => task(provider));
-    this.queueTail = result.catch(() => undefined);
-    return result;
+    return provider ? this.queue.enqueueTask(() => task(provider)) : Promise.resolve();
   }
 
   private async runRound({ remote }: SyncProvider, confirmedConflict?: SyncConflict): Promise<void> {
