@@ -27,3 +27,13 @@ test('a search in a scrolled list shows its first result', async ({ page }) => {
 
   await expect(firstHeading).toBeInViewport();
 });
+
+test('the people list stays virtualized behind another screen', async ({ page }) => {
+  await openPeopleTab(page, 'seed=1000');
+
+  await tapButton(page, /^Aiden/);
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Close');
+
+  expect(await page.getByLabel(/, 1 position$/).count()).toBeLessThan(50);
+});
