@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatPersonName } from '../../domain/records/personName';
 import type { Person } from '../../domain/records/schemas';
 import { useStackNavigation } from '../../hooks/common/useStackNavigation';
@@ -12,8 +12,7 @@ interface PersonRowProps {
   positionCount: number;
 }
 
-/** Memoized, because the People tab stays mounted behind a chart and renders after each chart edit. */
-export const PersonRow = memo(function PersonRow({ person, positionCount }: PersonRowProps): ReactElement {
+export function PersonRow({ person, positionCount }: PersonRowProps): ReactElement {
   const navigation = useStackNavigation();
   const name = formatPersonName(person);
   const countLabel = positionCount === 0 ? 'No position' : formatCount(positionCount, 'position');
@@ -28,4 +27,4 @@ export const PersonRow = memo(function PersonRow({ person, positionCount }: Pers
       onPress={() => navigation.navigate('Person', { personId: person.id })}
     />
   );
-});
+}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { searchPeople } from '../../domain/records/recordSearch';
 import { groupPositionsByPersonId } from '../../domain/records/resolveDataset';
 import type { Person } from '../../domain/records/schemas';
-import { useDataset } from '../common/useDataset';
+import { useFocusedDataset } from './useFocusedDataset';
 
 interface PeopleList {
   personCount: number;
@@ -14,8 +14,9 @@ interface PeopleList {
 }
 
 export function usePeopleList(): PeopleList {
-  const people = useDataset((resolved) => resolved.people);
-  const positionsByPersonId = useDataset(groupPositionsByPersonId);
+  const dataset = useFocusedDataset();
+  const { people } = dataset;
+  const positionsByPersonId = groupPositionsByPersonId(dataset);
   const [query, setQuery] = useState('');
 
   // An earlier query would hide a person who has just been added, imported or restored.

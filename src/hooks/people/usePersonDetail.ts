@@ -4,10 +4,10 @@ import { listPersonPositions, type PersonPosition } from '../../domain/people/pe
 import { formatPersonName } from '../../domain/records/personName';
 import type { Person } from '../../domain/records/schemas';
 import { formatCount } from '../../utils/text';
-import { useDataset } from '../common/useDataset';
 import { useDialogs } from '../common/useDialogs';
 import { useEdits } from '../common/useEdits';
 import { useStackNavigation } from '../common/useStackNavigation';
+import { useFocusedDataset } from './useFocusedDataset';
 
 interface PersonDetail {
   /** `undefined` once the person is deleted, which a sync can do at any time. */
@@ -26,7 +26,7 @@ export function usePersonDetail(personId: string): PersonDetail {
   const navigation = useStackNavigation();
   const { applyEdit, showUndoToast } = useEdits();
   const { confirmAction } = useDialogs();
-  const dataset = useDataset((resolved) => resolved);
+  const dataset = useFocusedDataset();
   const positions = useMemo(() => listPersonPositions(dataset, personId), [dataset, personId]);
 
   async function deleteWithConfirmation(person: Person): Promise<void> {
