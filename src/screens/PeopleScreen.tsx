@@ -82,6 +82,7 @@ export function PeopleScreen(): ReactElement {
         </EmptyState>
       ) : (
         <RowList
+          // A new key resets the scroll offset.
           key={query}
           items={matches}
           getKey={(person) => person.id}

@@ -76,6 +76,7 @@ export function ContactPicker({ title, candidates, isLimited, onChooseMore }: Co
         </EmptyState>
       ) : (
         <RowList
+          // A new key resets the scroll offset.
           key={query}
           items={matches}
           getKey={(candidate) => candidate.id}

@@ -5,6 +5,7 @@ import { formatPersonName } from '../../domain/records/personName';
 import { parseNewName, type TeamCandidate } from '../../domain/teams/teamCandidates';
 import { useDataset } from '../../hooks/common/useDataset';
 import type { TeamSelection } from '../../hooks/teams/useTeamSelection';
+import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
@@ -25,10 +26,10 @@ interface CandidateListProps {
   /** What a press on a row chooses. */
   mode: 'lead' | 'members';
   /** Shown above the rows while there is no query. */
-  header?: ReactElement;
+  leadRow?: ReactElement;
 }
 
-export function CandidateList({ organizationId, selection, mode, header }: CandidateListProps): ReactElement {
+export function CandidateList({ organizationId, selection, mode, leadRow }: CandidateListProps): ReactElement {
   const dataset = useDataset((resolved) => resolved);
   const { query, matches, memberIds } = selection;
   const hasQuery = query.trim() !== '';
@@ -72,13 +73,25 @@ export function CandidateList({ organizationId, selection, mode, header }: Candi
     );
   }
 
+  const membersHeader = (
+    <>
+      {leadRow}
+      {matches.some(({ jobNote }) => jobNote !== '') && (
+        <AppText variant="detail" color="onSurfaceMuted">
+          Job notes become position titles on the chart.
+        </AppText>
+      )}
+    </>
+  );
+
   return (
     <RowList
+      // A new key resets the scroll offset.
       key={`${mode} ${query}`}
       items={matches}
       getKey={(candidate) => candidate.id}
       renderRow={renderRow}
-      header={hasQuery ? undefined : header}
+      header={mode === 'members' && !hasQuery ? membersHeader : undefined}
       footer={renderFooter()}
     />
   );

@@ -47,7 +47,7 @@ export function TeamSetupSheet({ organizationId }: { organizationId: string }): 
           organizationId={organizationId}
           selection={selection}
           mode="members"
-          header={
+          leadRow={
             <RowGroup>
               <Row
                 leading={<Avatar person={lead} />}
