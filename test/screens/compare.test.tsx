@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deleteOrganization } from '../../src/domain/editing/organizationEdits';
+import { updatePosition } from '../../src/domain/editing/positionEdits';
 import { setCollapsed } from '../../src/domain/editing/setCollapsed';
 import { getTree } from '../../src/domain/records/resolveDataset';
 import { buildCompany } from '../builders/company';
@@ -7,6 +8,7 @@ import { DraftScenario } from '../builders/drafts';
 import { buildDataset, buildOrganization, buildPosition, ORGANIZATION_ID } from '../builders/records';
 import { getControl, pressButton, pressControl, renderApp } from '../support/app';
 import { layOutCanvas, listCardLabels, tapCard, toggleCard } from '../support/chart';
+import { renderConnectedApp } from '../support/sync';
 
 let scenario: DraftScenario;
 beforeEach(() => {
@@ -153,6 +155,21 @@ describe('a draft with changes', () => {
     await pressButton('Apply to Acme');
 
     expect(screen.getByText(/Acme was edited after this draft was made/)).toBeOnTheScreen();
+  });
+
+  test('an edit that arrives while the confirmation is open is not reverted', async () => {
+    const { otherDevice, receiveRemoteEdits, readStoredData } = await renderConnectedApp(scenario.dataset);
+    await pressButton('Back');
+    await pressButton('Compare, Acme (draft)');
+    await pressButton('Apply to Acme');
+    const positionId = scenario.getPositionId('Manager', ORGANIZATION_ID);
+    await otherDevice.store.applyEdit(updatePosition, { positionId, fields: { title: 'Lead' } });
+    await receiveRemoteEdits();
+
+    await pressButton('Apply');
+
+    expect(screen.getByText(/^Acme was just edited on another device/)).toBeOnTheScreen();
+    expect(getTree(await readStoredData(), ORGANIZATION_ID).positions.get(positionId)?.title).toBe('Lead');
   });
 
   test.each([

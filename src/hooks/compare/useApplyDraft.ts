@@ -3,6 +3,7 @@ import { applyDraft } from '../../domain/compare/applyDraft';
 import type { Comparison } from '../../domain/compare/compareOrganizations';
 import { formatApplyConfirmation } from '../../domain/compare/comparisonSummary';
 import { wasSourceEdited } from '../../domain/compare/draftSources';
+import { showErrorToast } from '../common/toasts';
 import { useBusyTask, waitForNextFrame } from '../common/useBusyTask';
 import { useDialogRequest, useDialogs } from '../common/useDialogs';
 import { useEdits } from '../common/useEdits';
@@ -24,7 +25,7 @@ export function useApplyDraft(comparison: Comparison): ApplyDraftAction {
   const isDialogOpen = useDialogRequest() !== null;
   const { isBusy, runTask } = useBusyTask();
 
-  async function confirmApply(): Promise<boolean> {
+  async function applyWithConfirmation(): Promise<void> {
     const checkSourceEdited = (): boolean => wasSourceEdited(store.state.getState().dataset, draft, source.id);
     const isSourceEdited = checkSourceEdited();
     const isConfirmed = await confirmAction({
@@ -33,14 +34,13 @@ export function useApplyDraft(comparison: Comparison): ApplyDraftAction {
       confirmLabel: isSourceEdited ? 'Apply anyway' : 'Apply',
       isDestructive: isSourceEdited,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
     await waitForNextFrame();
     // A sync can edit the source while the dialog is open.
-    return !isSourceEdited && checkSourceEdited() ? confirmApply() : true;
-  }
-
-  async function applyWithConfirmation(): Promise<void> {
-    if (!(await confirmApply())) return;
+    if (!isSourceEdited && checkSourceEdited()) {
+      showErrorToast(`${source.name} was just edited on another device. Check the changes, then apply again.`);
+      return;
+    }
     const result = await applyEdit(applyDraft, { draftId: draft.id, sourceId: source.id }, source.id);
     if (!result.ok) return;
     navigation.dispatch(StackActions.replace('Chart', { organizationId: source.id }));
