@@ -18,7 +18,9 @@ const versionFields = {
   deleted: fc.constantFrom(false, false, false, true),
 };
 
-const organization = fc.record({ ...versionFields, id: organizationId, name: text }).map(buildOrganization);
+const organizationFields = { ...versionFields, id: organizationId, name: text };
+const copyFields = { ...organizationFields, sourceChecksum: fc.constantFrom('a', 'b') };
+const organization = fc.oneof(fc.record(organizationFields), fc.record(copyFields)).map(buildOrganization);
 const person = fc.record({ ...versionFields, id: personId, firstName: text }).map(buildPerson);
 const position = fc
   .record({
