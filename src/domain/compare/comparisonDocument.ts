@@ -51,7 +51,7 @@ export function buildComparisonDocument(comparison: Comparison, options: Compari
   const marks = new Map<string, Badge>();
   for (const [id, { label, tone }] of buildChangeMarks(changes, 'after')) marks.set(id, createBadge(label, tone));
 
-  // The chart decides the orientation, the orientation the summary's length, and that the chart's page references.
+  // The chart is paginated twice: the summary needs its format, and its page references need the summary's length.
   const { format } = drawChartPages(after, people, chartOptions);
   const summaryPages = drawSummaryPages(listFigures(comparison), listSections(comparison), getContentArea(format));
   const chart = drawChartPages(after, people, { ...chartOptions, marks, firstPageNumber: summaryPages.length + 1 });

@@ -1,4 +1,4 @@
-import { groupByKey, sortByKey } from '../../utils/collections';
+import { compareStrings, groupByKey } from '../../utils/collections';
 import type { Dataset } from '../records/dataset';
 import type { PositionTree } from '../records/positionTree';
 import type { Position } from '../records/schemas';
@@ -9,8 +9,9 @@ export type Counterparts = ReadonlyMap<string, Position>;
 /** Returns the key on which a position matches, or `null` if it has none. */
 type KeySelector = (position: Position) => string | null;
 
-const getId = ({ id }: Position): string => id;
+const getId: KeySelector = ({ id }) => id;
 const getSourceId: KeySelector = ({ sourcePositionId }) => sourcePositionId;
+const compareIds = (left: Position, right: Position): number => compareStrings(left.id, right.id);
 
 /**
  * Returns a selector for the last id in a position's `sourcePositionId` chain, which all copies of one position share.
@@ -60,8 +61,8 @@ export function matchPositions(dataset: Dataset, before: PositionTree, after: Po
     const beforeGroups = groupUnmatched(before, getBeforeKey);
     for (const [key, afterGroup] of groupUnmatched(after, getAfterKey)) {
       // A key repeats if two devices applied the same draft. Sorting gives every device the same pairs.
-      const candidates = sortByKey(beforeGroups.get(key) ?? [], getId);
-      for (const [index, position] of sortByKey(afterGroup, getId).entries()) {
+      const candidates = beforeGroups.get(key)?.sort(compareIds) ?? [];
+      for (const [index, position] of afterGroup.sort(compareIds).entries()) {
         const counterpart = candidates[index];
         if (counterpart) counterparts.set(position.id, counterpart).set(counterpart.id, position);
       }
@@ -72,6 +73,7 @@ export function matchPositions(dataset: Dataset, before: PositionTree, after: Po
   matchByKey(getSourceId, getId);
   matchByKey(getId, getSourceId);
   matchByKey(getOriginId, getOriginId);
-  matchByKey(createUniqueTitleSelector(before), createUniqueTitleSelector(after));
+  const hasUnmatchedInBoth = counterparts.size / 2 < Math.min(before.positions.size, after.positions.size);
+  if (hasUnmatchedInBoth) matchByKey(createUniqueTitleSelector(before), createUniqueTitleSelector(after));
   return counterparts;
 }
