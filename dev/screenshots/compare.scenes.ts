@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { copyAsDraft } from '../browser/draftPage';
+import { copyAsDraft, removeLevel } from '../browser/draftPage';
 import { openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
 
@@ -28,6 +28,16 @@ test('no differences', async ({ page }) => {
   await captureScreen(page, 'compare-no-differences');
   await tapButton(page, 'Compare with…');
   await captureScreen(page, 'compare-with');
+});
+
+test('large figures', async ({ page }) => {
+  await openPreview(page, 'seed=1000');
+  await copyAsDraft(page, 'Company of 1000');
+  await removeLevel(page, 'Head of Finance');
+  await tapButton(page, 'Compare');
+  await captureScreen(page, 'compare-large');
+  await page.getByRole('radio', { name: 'After' }).tap();
+  await captureScreen(page, 'compare-large-after');
 });
 
 test('deleted source', async ({ page }) => {

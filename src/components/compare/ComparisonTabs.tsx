@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Comparison } from '../../domain/compare/compareOrganizations';
-import { listFigures } from '../../domain/compare/comparisonSummary';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useApplyDraft } from '../../hooks/compare/useApplyDraft';
 import { useComparisonView, type ComparisonTab } from '../../hooks/compare/useComparisonView';
@@ -9,8 +9,8 @@ import { compareStyles } from '../../styles/compare/compare.styles';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
 import { SegmentedControl, type Option } from '../common/SegmentedControl';
-import { StatStrip } from '../common/StatStrip';
 import { ChangeList } from './ChangeList';
+import { ComparisonFigures } from './ComparisonFigures';
 import { MarkedChart } from './MarkedChart';
 
 const TABS: readonly Option<ComparisonTab>[] = [
@@ -24,10 +24,11 @@ const MIN_HEIGHT_FOR_PINNED_FIGURES = 660;
 
 export function ComparisonTabs({ comparison, canApply }: { comparison: Comparison; canApply: boolean }): ReactElement {
   const styles = useStyles(compareStyles);
+  const insets = useSafeAreaInsets();
   const view = useComparisonView(comparison);
   const { isApplying, applyWithConfirmation } = useApplyDraft(comparison);
   const hasPinnedFigures = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FIGURES;
-  const figures = <StatStrip stats={listFigures(comparison)} />;
+  const figures = <ComparisonFigures comparison={comparison} />;
   const { tab } = view;
   const isChartTab = tab !== 'changes';
   return (
@@ -38,7 +39,7 @@ export function ComparisonTabs({ comparison, canApply }: { comparison: Compariso
       </View>
       <View style={styles.fill}>
         {/* The list stays mounted below a chart, so that it keeps its scroll offset. */}
-        <View aria-hidden={isChartTab} style={styles.fill}>
+        <View aria-hidden={isChartTab} style={[styles.fill, !canApply && { paddingBottom: insets.bottom }]}>
           <ChangeList comparison={comparison} header={!hasPinnedFigures && figures} onSelect={view.showChange} />
           {canApply && (
             <Footer>

@@ -10,7 +10,7 @@ const REASON_TEXTS: Record<MissingBaselineReason, { title: string; message: stri
   },
   sourceDeleted: {
     title: 'The original was deleted',
-    message: 'This draft is unchanged. You can keep working on it, or compare it with another organization.',
+    message: 'You can keep working on this draft, or compare it with another organization.',
   },
   baselineDeleted: {
     title: 'The other organization was deleted',
