@@ -82,8 +82,7 @@ export function PeopleScreen(): ReactElement {
         </EmptyState>
       ) : (
         <RowList
-          // A new key resets the scroll offset.
-          key={query}
+          scrollResetKey={query}
           items={matches}
           getKey={(person) => person.id}
           getHeading={(person) => getIndexLetter(getNameKey(person))}

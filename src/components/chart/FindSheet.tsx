@@ -34,6 +34,7 @@ export function FindSheet({ organizationId, chart }: { organizationId: string; c
         <NoMatchingPositions search={search} />
       ) : (
         <RowList
+          scrollResetKey={`${search.isOpenOnly}:${search.query}`}
           items={search.results}
           getKey={({ id }) => id}
           renderRow={(position) => (

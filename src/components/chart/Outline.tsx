@@ -51,6 +51,8 @@ export function Outline({
   );
 
   const listRef = useRef<FlashListRef<TreeEntry>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [search.query, search.isOpenOnly]);
+
   const handledRequestRef = useRef(revealRequest);
   useEffect(() => {
     if (!revealRequest || revealRequest === handledRequestRef.current) return;

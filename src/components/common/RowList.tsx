@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { rowStyles } from '../../styles/common/rows.styles';
@@ -13,6 +13,8 @@ interface RowListProps<Item> {
   getHeading?: (item: Item) => string;
   header?: ReactElement;
   footer?: ReactElement;
+  /** The list scrolls to the top whenever this value changes. Pass the search query. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list that looks like one or more `RowGroup` cards. */
@@ -23,8 +25,13 @@ export function RowList<Item>({
   getHeading,
   header,
   footer,
+  scrollResetKey,
 }: RowListProps<Item>): ReactElement {
   const styles = useStyles(rowStyles);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const heading = getHeading?.(item);
@@ -43,6 +50,7 @@ export function RowList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}

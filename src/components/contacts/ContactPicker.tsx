@@ -76,8 +76,7 @@ export function ContactPicker({ title, candidates, isLimited, onChooseMore }: Co
         </EmptyState>
       ) : (
         <RowList
-          // A new key resets the scroll offset.
-          key={query}
+          scrollResetKey={query}
           items={matches}
           getKey={(candidate) => candidate.id}
           getHeading={(candidate) => getIndexLetter(candidate.searchKey)}

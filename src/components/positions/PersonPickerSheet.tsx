@@ -54,6 +54,7 @@ export function PersonPickerSheet(options: PersonPickerOptions): ReactElement {
         />
       ) : (
         <RowList
+          scrollResetKey={query}
           items={candidates}
           getKey={({ person }) => person.id}
           getHeading={isDraft ? ({ membership }) => DRAFT_HEADINGS[membership] : undefined}

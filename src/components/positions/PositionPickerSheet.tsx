@@ -58,6 +58,7 @@ export function PositionPickerSheet(props: PositionPickerSheetProps): ReactEleme
         <NoMatchingPositions search={search} />
       ) : (
         <RowList
+          scrollResetKey={search.query}
           header={search.hasFilter ? undefined : noneRow}
           items={positions}
           getKey={({ id }) => id}

@@ -86,8 +86,7 @@ export function CandidateList({ organizationId, selection, mode, leadRow }: Cand
 
   return (
     <RowList
-      // A new key resets the scroll offset.
-      key={`${mode} ${query}`}
+      scrollResetKey={`${mode} ${query}`}
       items={matches}
       getKey={(candidate) => candidate.id}
       renderRow={renderRow}
