@@ -1,8 +1,9 @@
-import type { RecordLists } from '../../src/domain/records/dataset';
+import { createDataset, type RecordLists } from '../../src/domain/records/dataset';
 import { PERSON_DEFAULTS, POSITION_DEFAULTS, SORT_INDEX_STEP } from '../../src/domain/records/defaults';
 import { splitFullName } from '../../src/domain/records/personName';
 import type { Organization, OrganizationKind, Person, Position } from '../../src/domain/records/schemas';
 import { formatTimestamp } from '../../src/domain/records/timestamps';
+import { computeTreeChecksum } from '../../src/domain/records/treeChecksum';
 import { foldText } from '../../src/utils/search';
 import { createRandom } from './random';
 
@@ -44,7 +45,19 @@ export function buildOutlineRecords(outlines: readonly OrganizationOutline[], se
     const updatedAt = formatTimestamp(Date.now() - organizations.length ** 3 * DAY_MS);
     const orgId = createId();
     const sourceOrgId = kind === 'draft' ? (organizations[0]?.id ?? null) : null;
-    organizations.push({ id: orgId, name, kind, sourceOrgId, createdAt: updatedAt, updatedAt, deleted: false });
+    const checksum = sourceOrgId && {
+      sourceChecksum: computeTreeChecksum(createDataset({ organizations, positions }), sourceOrgId),
+    };
+    organizations.push({
+      ...checksum,
+      id: orgId,
+      name,
+      kind,
+      sourceOrgId,
+      createdAt: updatedAt,
+      updatedAt,
+      deleted: false,
+    });
 
     const ancestors: Position[] = [];
     for (const line of outline.trim().split('\n')) {

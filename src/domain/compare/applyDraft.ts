@@ -3,8 +3,8 @@ import { EMPTY_CHANGE_SET } from '../editing/changeSet';
 import { ChangeSetBuilder } from '../editing/ChangeSetBuilder';
 import type { EditContext, EditResult } from '../editing/edit';
 import { createCopyName, insertDraft } from '../editing/organizationEdits';
+import { listWithDistinctSortIndexes } from '../editing/siblingOrder';
 import type { Dataset } from '../records/dataset';
-import { listSubtree } from '../records/positionTree';
 import { resolveDataset } from '../records/resolveDataset';
 import { computeTreeChecksum } from '../records/treeChecksum';
 import { compareOrganizations, type Comparison } from './compareOrganizations';
@@ -18,15 +18,11 @@ function writePositions(
   createId: () => string,
 ): void {
   const targetIds = new Map<string | null, string>();
-  const lastSortIndexes = new Map<string | null, number>();
-  for (const position of listSubtree(after, null)) {
-    const { title, department, notes, style, collapsed } = position;
+  for (const position of listWithDistinctSortIndexes(after)) {
+    const { title, department, notes, style, sortIndex, collapsed } = position;
     const parentId = targetIds.get(position.parentId) ?? null;
     // The stored value, so that undoing the deletion of a person fills the position again.
     const personId = dataset.positions.get(position.id)?.personId ?? null;
-    // Siblings with one `sortIndex` are ordered by id, and the ids differ between the two organizations.
-    const sortIndex = Math.max(position.sortIndex, (lastSortIndexes.get(parentId) ?? -Infinity) + 1);
-    lastSortIndexes.set(parentId, sortIndex);
 
     const fields = { title, department, notes, style, parentId, personId, sortIndex };
     const counterpart = counterparts.get(position.id);

@@ -2,13 +2,14 @@ import type { z } from 'zod';
 import { MAX_LENGTH } from '../../config/limits';
 import { truncateText } from '../../utils/text';
 import type { Dataset } from '../records/dataset';
-import { listSubtree, type PositionTree } from '../records/positionTree';
+import type { PositionTree } from '../records/positionTree';
 import { getTree, resolveDataset, type ResolvedDataset } from '../records/resolveDataset';
 import { organizationSchema } from '../records/schemas';
 import { formatTimestamp } from '../records/timestamps';
 import { computeTreeChecksum } from '../records/treeChecksum';
 import { ChangeSetBuilder } from './ChangeSetBuilder';
 import type { EditContext, EditResult } from './edit';
+import { listWithDistinctSortIndexes } from './siblingOrder';
 
 export const organizationFormSchema = organizationSchema.pick({ name: true, kind: true });
 export type OrganizationFields = z.infer<typeof organizationFormSchema>;
@@ -75,7 +76,7 @@ export function insertDraft(
   const orgId = createId();
   builder.organizations.insert({ ...fields, id: orgId, kind: 'draft', createdAt: formatTimestamp(now) });
   const copyIds = new Map<string | null, string>();
-  for (const position of listSubtree(tree, null)) {
+  for (const position of listWithDistinctSortIndexes(tree)) {
     const id = createId();
     copyIds.set(position.id, id);
     const parentId = copyIds.get(position.parentId) ?? null;

@@ -1,5 +1,5 @@
 import { SORT_INDEX_STEP } from '../records/defaults';
-import { listChildren, type PositionTree } from '../records/positionTree';
+import { listChildren, listSubtree, type PositionTree } from '../records/positionTree';
 import type { Position } from '../records/schemas';
 import type { ChangeSetBuilder } from './ChangeSetBuilder';
 
@@ -37,4 +37,17 @@ export function reserveSortIndexes(
     builder.positions.updateAutomatically(sibling.id, { sortIndex: (rank + 1) * SORT_INDEX_STEP });
   }
   return { start: (insertionIndex + 1) * SORT_INDEX_STEP, step: SORT_INDEX_STEP };
+}
+
+/**
+ * Lists the positions of `tree` in pre-order, with a distinct `sortIndex` for each sibling. A tie is ordered by id, so
+ * a copy with new ids would otherwise change the order.
+ */
+export function listWithDistinctSortIndexes(tree: PositionTree): Position[] {
+  const lastSortIndexes = new Map<string | null, number>();
+  return listSubtree(tree, null).map((position) => {
+    const sortIndex = Math.max(position.sortIndex, (lastSortIndexes.get(position.parentId) ?? -Infinity) + 1);
+    lastSortIndexes.set(position.parentId, sortIndex);
+    return sortIndex === position.sortIndex ? position : { ...position, sortIndex };
+  });
 }

@@ -1,4 +1,5 @@
 import { serializeBackup } from '../../domain/export/jsonExport';
+import { formatPeopleCount } from '../../domain/people/peopleCount';
 import { formatCount } from '../../utils/text';
 import { useDataset } from '../common/useDataset';
 import type { FileContent } from './useFileDelivery';
@@ -18,7 +19,7 @@ export function useBackupExport(): BackupExport {
   const { organizations, people } = resolved;
   return {
     title: TITLE,
-    summary: `${formatCount(organizations.size, 'organization')} · ${formatCount(people.size, 'person', 'people')}`,
+    summary: `${formatCount(organizations.size, 'organization')} · ${formatPeopleCount(people.size)}`,
     isEmpty: organizations.size === 0 && people.size === 0,
     createContent: () => ({ title: TITLE, format: 'json', text: serializeBackup(resolved) }),
   };

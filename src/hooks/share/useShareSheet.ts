@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { serializeOrganizationCsv } from '../../domain/export/csvExport';
 import { buildFileName, type ExportFormat } from '../../domain/export/fileNames';
 import { serializeOrganizationJson, type OrganizationContent } from '../../domain/export/jsonExport';
+import { formatPeopleCount } from '../../domain/people/peopleCount';
 import { getTreeStatistics } from '../../domain/records/treeStatistics';
 import { formatCount } from '../../utils/text';
 import { useCurrentTime } from '../common/useCurrentTime';
@@ -41,7 +42,7 @@ export function useShareSheet(content: OrganizationContent, initialRootId: strin
   const title = isBackup ? backup.title : content.organization.name;
   const summary = isBackup
     ? backup.summary
-    : `${formatCount(positionCount, 'position')} · ${formatCount(personCount, 'person', 'people')}`;
+    : `${formatCount(positionCount, 'position')} · ${formatPeopleCount(personCount)}`;
 
   function createContent(): FileContent {
     if (format === 'pdf') return pdf.createContent();

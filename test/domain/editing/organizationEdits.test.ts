@@ -1,8 +1,9 @@
+import { createRandom } from '../../../dev/sample-data/random';
 import { copyAsDraft, deleteOrganization } from '../../../src/domain/editing/organizationEdits';
 import { listSubtree } from '../../../src/domain/records/positionTree';
 import { buildCompany } from '../../builders/company';
-import { runEdit } from '../../builders/edits';
-import { buildDataset, buildOrganization, ORGANIZATION_ID } from '../../builders/records';
+import { editContext, runEdit } from '../../builders/edits';
+import { buildDataset, buildOrganization, buildPosition, ORGANIZATION_ID } from '../../builders/records';
 import { formatOutline, resolveTree } from '../../builders/trees';
 
 const { dataset, director, manager, engineer, accountant } = buildCompany();
@@ -21,6 +22,15 @@ test('a draft and its positions refer to their sources', () => {
   expect(
     listSubtree(resolveTree(copy.dataset, copy.draftId), null).map(({ sourcePositionId }) => sourcePositionId),
   ).toEqual([director.id, manager.id, engineer.id, accountant.id]);
+});
+
+test('a draft keeps the order of siblings that share a sortIndex', () => {
+  const source = buildDataset({ positions: [...'ABCDEF'].map((title) => buildPosition({ title, sortIndex: 0 })) });
+  const context = { ...editContext, createId: createRandom(1).createId };
+
+  const copy = runEdit(source, (current) => copyAsDraft(current, input, context), input);
+
+  expect(formatOutline(copy.dataset, copy.draftId)).toEqual([...'ABCDEF']);
 });
 
 test('a second draft gets a numbered name', () => {
