@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { dragCard, getCard, getCardCenter, getCardRect, liftCard, toggleCard } from '../../dev/browser/chartPage';
 import { openChart, openPreview, tapButton } from '../../dev/browser/previewPage';
 import { getPinchPoints, startTouch } from '../../dev/browser/touch';
+import { LONG_PRESS_DURATION_MS } from '../../src/config/chart';
 import type { Point } from '../../src/domain/layout/geometry';
 
 const ROOT_TITLE = 'Managing Director';
@@ -53,6 +54,17 @@ test('a pan that starts on a card moves the chart with the finger', async ({ pag
   const distance = (await getCardCenter(page, ROOT_TITLE)).y - start.y;
   expect(distance).toBeGreaterThan(140);
   expect(distance).toBeLessThanOrEqual(201);
+});
+
+test('a pan still works after a long press on empty canvas', async ({ page }) => {
+  await openSeededChart(page);
+  const start = await getCardCenter(page, ROOT_TITLE);
+  const touch = await startTouch(page, [{ x: 40, y: start.y }]);
+  await page.waitForTimeout(2 * LONG_PRESS_DURATION_MS);
+
+  await touch.moveTo([{ x: 40, y: start.y + 200 }]);
+
+  expect((await getCardCenter(page, ROOT_TITLE)).y - start.y).toBeGreaterThan(140);
 });
 
 test('the chart cannot be panned out of sight', async ({ page }) => {

@@ -8,6 +8,7 @@ import {
   CANVAS_SIZE,
   dragCard,
   dragCardToPoint,
+  flingChart,
   getCard,
   getCardFace,
   getCardPoint,
@@ -32,6 +33,15 @@ async function openCompanyChart() {
   await openChart();
   return app;
 }
+
+test('the chart keeps moving after a fling', async () => {
+  await openCompanyChart();
+  const start = getCardPoint('Director');
+
+  await flingChart(-600);
+
+  expect(getCardPoint('Director').x).toBeLessThan(start.x - 50);
+});
 
 describe('drag-and-drop', () => {
   test('a drop on empty canvas cancels the move', async () => {

@@ -81,6 +81,11 @@ export function dragCard(title: string, targetTitle: string) {
   return dragCardToPoint(title, getCardPoint(targetTitle));
 }
 
+/** Ends a pan, without any distance, at `velocityX` points per second. */
+export function flingChart(velocityX: number) {
+  return fireGesture('chart-pan', [{ state: State.BEGAN }, { state: State.ACTIVE }, { state: State.END, velocityX }]);
+}
+
 export function pinchChart(scale: number, { x: focalX, y: focalY }: Point) {
   const start = { scale: 1, focalX, focalY };
   const end = { scale, focalX, focalY };

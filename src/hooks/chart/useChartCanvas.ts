@@ -74,7 +74,7 @@ export function useChartCanvas(options: ChartCanvasOptions, canvasSize: Size): C
     };
   }, [onDrop]);
   const drag = useCardDrag(tree, layout, viewport, handleDrop);
-  const panZoomGesture = usePanZoomGesture(viewport, drag.draggedId, keepContentInView);
+  const panZoomGesture = usePanZoomGesture(viewport, drag, keepContentInView);
 
   const { getTransform } = viewport;
   const gesture = useMemo(() => {
@@ -100,7 +100,7 @@ export function useChartCanvas(options: ChartCanvasOptions, canvasSize: Size): C
         const transform = getTransform();
         scheduleOnRN(handleTap, toChartPoint(event, transform), transform.scale);
       });
-    return Gesture.Race(tapGesture, Gesture.Simultaneous(panZoomGesture, drag.gesture));
+    return Gesture.Race(tapGesture, drag.gesture, panZoomGesture);
   }, [tree, layout, getTransform, zoomToNearestCard, onPressCard, onToggleCard, panZoomGesture, drag.gesture]);
 
   return { layout, viewport, renderedTransform, gesture, drag, fitToScreen };

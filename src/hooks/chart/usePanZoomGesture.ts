@@ -1,20 +1,21 @@
 import { useMemo } from 'react';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { cancelAnimation, useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_SCALE, MIN_DETAIL_SCALE } from '../../config/chart';
 import { getFitZoom } from '../../domain/chart/framing';
 import { alignPoints, clampToRange, getPanRanges, toChartPoint, type Range } from '../../domain/chart/viewport';
 import type { Point } from '../../domain/layout/geometry';
+import type { CardDrag } from './useCardDrag';
 import type { Viewport } from './useViewport';
 
 /**
- * Pinch around the focal point, and pan with momentum. Both pause while `draggedId` holds a card. `onSettled` runs when
+ * Pinch around the focal point, and pan with momentum. The pan pauses while a card is dragged. `onSettled` runs when
  * the momentum has ended.
  */
 export function usePanZoomGesture(
   viewport: Viewport,
-  draggedId: SharedValue<string | null>,
+  { draggedId, gesture: dragGesture }: CardDrag,
   onSettled: () => void,
 ): SimultaneousGesture {
   const movingAxisCount = useSharedValue(0);
@@ -34,7 +35,6 @@ export function usePanZoomGesture(
       })
       .onFinalize(() => pinchCenter.set(null))
       .onChange((event) => {
-        if (draggedId.get() !== null) return;
         const transform = getTransform();
         // A trackpad pinch has no touches.
         const focalPoint = pinchCenter.get() ?? { x: event.focalX, y: event.focalY };
@@ -53,6 +53,8 @@ export function usePanZoomGesture(
     const pan = Gesture.Pan()
       .withTestId('chart-pan')
       .averageTouches(true)
+      // A long press on empty canvas lifts no card, and must still be able to pan.
+      .simultaneousWithExternalGesture(dragGesture)
       .onBegin(() => {
         if (movingAxisCount.get() === 0) return;
         movingAxisCount.set(0);
@@ -73,5 +75,5 @@ export function usePanZoomGesture(
       });
 
     return Gesture.Simultaneous(pinch, pan);
-  }, [viewport, draggedId, movingAxisCount, pinchCenter, onSettled]);
+  }, [viewport, draggedId, dragGesture, movingAxisCount, pinchCenter, onSettled]);
 }
