@@ -5,7 +5,7 @@ import { serializeOrganizationCsv } from '../../src/domain/export/csvExport';
 import { serializeBackup, type OrganizationContent } from '../../src/domain/export/jsonExport';
 import { describeImportError, type ImportResult } from '../../src/domain/import/importErrors';
 import { fillOmittedKeys } from '../../src/domain/import/importRecords';
-import { parseJsonImport } from '../../src/domain/import/parseJsonImport';
+import { parseJsonImport, type ImportedRecords } from '../../src/domain/import/parseJsonImport';
 import { isJsonFile, readFileText, type PickedFile } from '../../src/domain/import/readFileText';
 import { getMappingWarning, hasTitleOrName } from '../../src/domain/import/spreadsheet/columnMapping';
 import { parsePreview } from '../../src/domain/import/spreadsheet/importPreview';
@@ -54,11 +54,36 @@ function addSpreadsheet(
   return applyChangeSet(dataset, result.changeSet);
 }
 
-async function addFile(dataset: Dataset, file: PickedFile, options: ConvertOptions): Promise<Dataset> {
-  const { text } = unwrapResult(file, await readFileText(file));
-  if (!isJsonFile(file.name, text)) return addSpreadsheet(dataset, file, text, options);
-  const { records } = unwrapResult(file, parseJsonImport(text));
-  return mergeDatasets(dataset, createDataset(fillOmittedKeys(dataset, records)));
+/** Returns how many of the three private keys a document omits. */
+function countOmittedKeys({ positions, people }: ImportedRecords): number {
+  return [
+    positions.some(({ notes }) => notes === undefined),
+    people.some(({ jobNote }) => jobNote === undefined),
+    people.some(({ contactId }) => contactId === undefined),
+  ].filter(Boolean).length;
+}
+
+/** Merges the most complete documents first, so that an omitted key keeps its value in any order of the files. */
+function mergeDocuments(documents: readonly ImportedRecords[]): Dataset {
+  return [...documents]
+    .sort((left, right) => countOmittedKeys(left) - countOmittedKeys(right))
+    .reduce(
+      (merged, records) => mergeDatasets(merged, createDataset(fillOmittedKeys(merged, records))),
+      createDataset(),
+    );
+}
+
+async function importFiles(files: readonly PickedFile[], options: ConvertOptions): Promise<Dataset> {
+  const documents: ImportedRecords[] = [];
+  const spreadsheets: { file: PickedFile; text: string }[] = [];
+  for (const file of files) {
+    const { text } = unwrapResult(file, await readFileText(file));
+    if (isJsonFile(file.name, text)) documents.push(unwrapResult(file, parseJsonImport(text)).records);
+    else spreadsheets.push({ file, text });
+  }
+  let dataset = mergeDocuments(documents);
+  for (const { file, text } of spreadsheets) dataset = addSpreadsheet(dataset, file, text, options);
+  return dataset;
 }
 
 function selectOrganization(resolved: ResolvedDataset, organizationName?: string): OrganizationContent {
@@ -71,11 +96,9 @@ function selectOrganization(resolved: ResolvedDataset, organizationName?: string
   return { organization, tree: getTree(resolved, organization.id), people: resolved.people };
 }
 
-/** Imports `files` in order and returns the export. Rejects with the user's message if a file is invalid. */
+/** Imports `files` and returns the export. Rejects with the user's message if a file is invalid. */
 export async function convertFiles(files: readonly PickedFile[], options: ConvertOptions): Promise<string> {
-  let dataset = createDataset();
-  for (const file of files) dataset = await addFile(dataset, file, options);
-  const resolved = resolveDataset(dataset);
+  const resolved = resolveDataset(await importFiles(files, options));
   if (options.format === 'json') return `${serializeBackup(resolved)}\n`;
   const content = selectOrganization(resolved, options.organizationName);
   if (options.format === 'csv') return serializeOrganizationCsv(content.tree, content.people);

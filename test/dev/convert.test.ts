@@ -3,6 +3,7 @@ import { convertFiles } from '../../dev/scripts/convertFiles';
 import { listRecords, type RecordLists } from '../../src/domain/records/dataset';
 import { serializeDocument } from '../../src/domain/records/document';
 import { NOW } from '../builders/edits';
+import { exportWithoutNotes } from '../builders/jsonFiles';
 import { buildDataset, buildOrganization, buildPosition } from '../builders/records';
 import { buildPickedFile } from '../fakes/FakeFilePicker';
 
@@ -27,6 +28,17 @@ test('merges JSON files as sync does, so a newer tombstone wins', async () => {
   const output = await convertFiles(files, { ...OPTIONS, format: 'json' });
 
   expect(JSON.parse(output).positions).toEqual([kept]);
+});
+
+test('keeps the notes that an earlier file with a newer version omits', async () => {
+  const position = buildPosition({ notes: 'Retires in May' });
+  const renamed = { ...position, title: 'President', updatedAt: '2027-01-05T09:00:00.000Z' };
+  const fileWithoutNotes = buildPickedFile('acme.json', exportWithoutNotes(buildDataset({ positions: [renamed] })));
+  const files = [fileWithoutNotes, buildJsonFile({ positions: [position] })];
+
+  const output = await convertFiles(files, { ...OPTIONS, format: 'json' });
+
+  expect(JSON.parse(output).positions).toMatchObject([{ title: 'President', notes: 'Retires in May' }]);
 });
 
 test('writes the print document', async () => {

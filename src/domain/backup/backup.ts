@@ -1,6 +1,6 @@
 import type { ImportedRecords } from '../import/parseJsonImport';
-import type { Dataset, RecordLists } from '../records/dataset';
-import { resolveDataset } from '../records/resolveDataset';
+import { listRecords, type Dataset, type RecordLists } from '../records/dataset';
+import { getVisibleRecords } from '../records/resolveDataset';
 
 /** A backup file can omit private keys, and a revision can hold tombstones and cycles. */
 export type BackupRecords = ImportedRecords;
@@ -33,12 +33,7 @@ export interface RevisionPage {
 
 /** Lists the records that users see: no tombstone, no cycle and no dangling reference. */
 export function listResolvedRecords(dataset: Dataset): RecordLists {
-  const { organizations, trees, people } = resolveDataset(dataset);
-  return {
-    organizations: [...organizations.values()],
-    positions: [...trees.values()].flatMap((tree) => [...tree.positions.values()]),
-    people: [...people.values()],
-  };
+  return listRecords(getVisibleRecords(dataset));
 }
 
 export function hasLiveRecords({ organizations, people }: Dataset): boolean {

@@ -1,11 +1,11 @@
-import { indexById } from '../../utils/collections';
 import type { ChangeSet } from '../editing/changeSet';
 import { ChangeSetBuilder, type CollectionWriter } from '../editing/ChangeSetBuilder';
 import { fillOmittedKeys } from '../import/importRecords';
-import { createDataset, type Dataset, type RecordLists } from '../records/dataset';
-import { copyViewState, hasSameContent } from '../records/recordContent';
+import { createDataset, listRecords, type Dataset, type RecordLists } from '../records/dataset';
+import { hasSameContent } from '../records/recordContent';
+import { getVisibleRecords } from '../records/resolveDataset';
 import type { DatasetRecord } from '../records/schemas';
-import { listResolvedRecords, type BackupRecords } from './backup';
+import type { BackupRecords } from './backup';
 
 /** What a restore does to the records that users see. */
 export interface RestorePreview {
@@ -16,29 +16,29 @@ export interface RestorePreview {
   removed: RecordLists;
 }
 
-function resolveBackup(dataset: Dataset, backup: BackupRecords): RecordLists {
-  return listResolvedRecords(createDataset(fillOmittedKeys(dataset, backup)));
+function resolveBackup(dataset: Dataset, backup: BackupRecords): Dataset {
+  return getVisibleRecords(createDataset(fillOmittedKeys(dataset, backup)));
 }
 
-/** Keeps the records for which `predicate` is true. `other` is the record of `otherRecords` with the same id. */
+/** Keeps the records for which `predicate` is true. `other` is the record of `otherDataset` with the same id. */
 function filterRecords(
-  records: RecordLists,
-  otherRecords: RecordLists,
+  dataset: Dataset,
+  otherDataset: Dataset,
   predicate: (other: DatasetRecord | undefined, record: DatasetRecord) => boolean,
 ): RecordLists {
-  const { organizations, positions, people } = createDataset(otherRecords);
+  const { organizations, positions, people } = listRecords(dataset);
   return {
-    organizations: records.organizations.filter((record) => predicate(organizations.get(record.id), record)),
-    positions: records.positions.filter((record) => predicate(positions.get(record.id), record)),
-    people: records.people.filter((record) => predicate(people.get(record.id), record)),
+    organizations: organizations.filter((record) => predicate(otherDataset.organizations.get(record.id), record)),
+    positions: positions.filter((record) => predicate(otherDataset.positions.get(record.id), record)),
+    people: people.filter((record) => predicate(otherDataset.people.get(record.id), record)),
   };
 }
 
 export function previewRestore(dataset: Dataset, backup: BackupRecords): RestorePreview {
-  const current = listResolvedRecords(dataset);
+  const current = getVisibleRecords(dataset);
   const restored = resolveBackup(dataset, backup);
   return {
-    restored,
+    restored: listRecords(restored),
     added: filterRecords(restored, current, (other) => !other),
     changed: filterRecords(restored, current, (other, record) => !!other && !hasSameContent(other, record)),
     removed: filterRecords(current, restored, (other) => !other),
@@ -48,17 +48,23 @@ export function previewRestore(dataset: Dataset, backup: BackupRecords): Restore
 function restoreCollection<Item extends DatasetRecord>(
   writer: CollectionWriter<Item>,
   localRecords: ReadonlyMap<string, Item>,
-  restoredRecords: readonly Item[],
+  restoredRecords: ReadonlyMap<string, Item>,
   isDeletable: (record: Item) => boolean = () => true,
 ): void {
-  for (const record of restoredRecords) {
-    const local = localRecords.get(record.id);
-    if (local) writer.update(record.id, copyViewState(record, local));
+  for (const record of restoredRecords.values()) {
+    if (localRecords.has(record.id)) writer.replace(record);
     else writer.insert(record);
   }
-  const restoredById = indexById(restoredRecords);
   for (const local of localRecords.values()) {
-    if (!local.deleted && !restoredById.has(local.id) && isDeletable(local)) writer.delete(local.id);
+    if (!local.deleted && !restoredRecords.has(local.id) && isDeletable(local)) writer.delete(local.id);
+  }
+}
+
+/** A backup shows a deleted person's positions as open. Storing that would count as an edit of a draft's source. */
+function keepDeletedHolders(builder: ChangeSetBuilder, dataset: Dataset, restored: Dataset): void {
+  for (const { id, personId } of dataset.positions.values()) {
+    const staysDeleted = personId !== null && dataset.people.get(personId)?.deleted && !restored.people.has(personId);
+    if (staysDeleted && restored.positions.get(id)?.personId === null) builder.positions.update(id, { personId });
   }
 }
 
@@ -67,12 +73,13 @@ function restoreCollection<Item extends DatasetRecord>(
  * with the backup's own timestamps, the next merge would revert them.
  */
 export function restoreBackup(dataset: Dataset, backup: BackupRecords, now: number): ChangeSet {
-  const { organizations, positions, people } = resolveBackup(dataset, backup);
-  const organizationsById = indexById(organizations);
+  const restored = resolveBackup(dataset, backup);
+  const { organizations, positions, people } = restored;
   const builder = new ChangeSetBuilder(dataset, now);
   restoreCollection(builder.organizations, dataset.organizations, organizations);
   // As in any deletion of an organization, its positions get no tombstones.
-  restoreCollection(builder.positions, dataset.positions, positions, ({ orgId }) => organizationsById.has(orgId));
+  restoreCollection(builder.positions, dataset.positions, positions, ({ orgId }) => organizations.has(orgId));
   restoreCollection(builder.people, dataset.people, people);
+  keepDeletedHolders(builder, dataset, restored);
   return builder.build();
 }

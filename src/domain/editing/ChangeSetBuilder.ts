@@ -1,5 +1,5 @@
 import type { Dataset } from '../records/dataset';
-import { hasSameContent } from '../records/recordContent';
+import { copyViewState, hasSameContent } from '../records/recordContent';
 import type { DatasetRecord, Organization, Person, Position } from '../records/schemas';
 import { formatTimestamp, getAutomaticWriteTimestamp, getUserEditTimestamp } from '../records/timestamps';
 import { TOMBSTONE_FIELDS } from '../records/tombstones';
@@ -30,12 +30,21 @@ export class CollectionWriter<Item extends DatasetRecord> {
 
   /** Records a change that the user asked for. `fields` must not hold `undefined` values. */
   update(id: string, fields: Partial<Item>): void {
-    this.write(id, fields, true);
+    this.writeRecord({ ...this.getRecord(id), ...fields }, { isUserEdit: true });
   }
 
   /** Records a side effect, such as renumbering, which must lose to another device's edit of the same version. */
   updateAutomatically(id: string, fields: Partial<Item>): void {
-    this.write(id, fields, false);
+    this.writeRecord({ ...this.getRecord(id), ...fields }, { isUserEdit: false });
+  }
+
+  /** Like `update`, but also removes an optional key that `record` lacks. `collapsed` keeps its value. */
+  replace(record: Item): void {
+    this.writeRecord(copyViewState(record, this.getRecord(record.id)), { isUserEdit: true });
+  }
+
+  replaceAutomatically(record: Item): void {
+    this.writeRecord(copyViewState(record, this.getRecord(record.id)), { isUserEdit: false });
   }
 
   delete(id: string): void {
@@ -64,14 +73,15 @@ export class CollectionWriter<Item extends DatasetRecord> {
     return changes;
   }
 
-  private write(id: string, fields: Partial<Item>, isUserEdit: boolean): void {
-    const pendingWrite = this.pendingWrites.get(id);
-    const current = pendingWrite?.record ?? this.storedRecords.get(id);
-    if (!current) throw new Error(`Cannot update record ${id}: it is not in the dataset`);
-    this.pendingWrites.set(id, {
-      record: { ...current, ...fields },
-      isUserEdit: isUserEdit || pendingWrite?.isUserEdit === true,
-    });
+  private getRecord(id: string): Item {
+    const record = this.pendingWrites.get(id)?.record ?? this.storedRecords.get(id);
+    if (!record) throw new Error(`Cannot update record ${id}: it is not in the dataset`);
+    return record;
+  }
+
+  private writeRecord(record: Item, { isUserEdit }: { isUserEdit: boolean }): void {
+    const wasUserEdit = this.pendingWrites.get(record.id)?.isUserEdit ?? false;
+    this.pendingWrites.set(record.id, { record, isUserEdit: isUserEdit || wasUserEdit });
   }
 }
 

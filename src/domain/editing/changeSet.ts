@@ -19,7 +19,7 @@ export interface ChangeSet {
 
 export const EMPTY_CHANGE_SET: ChangeSet = { organizations: [], positions: [], people: [] };
 
-export function isEmptyChangeSet(changeSet: ChangeSet): boolean {
+function isEmptyChangeSet(changeSet: ChangeSet): boolean {
   return COLLECTION_NAMES.every((name) => changeSet[name].length === 0);
 }
 

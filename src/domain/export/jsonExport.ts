@@ -2,7 +2,7 @@ import { serializeDocument } from '../records/document';
 import { listSubtree, type PositionTree } from '../records/positionTree';
 import { getHolder, type PeopleById, type ResolvedDataset } from '../records/resolveDataset';
 import type { DatasetRecord, Organization } from '../records/schemas';
-import { formatTimestamp, parseTimestamp } from '../records/timestamps';
+import { getExportTimestamp } from '../records/timestamps';
 
 /** One organization as exports and PDFs read it. `people` may include people who hold no position in `tree`. */
 export interface OrganizationContent {
@@ -11,9 +11,8 @@ export interface OrganizationContent {
   people: PeopleById;
 }
 
-/** Returns `record` without `keys`, dated 1 ms earlier so that it loses a merge against the complete record. */
 function omitPrivateFields<Item extends DatasetRecord>(record: Item, keys: readonly (keyof Item)[]): { id: string } {
-  const partialRecord = { ...record, updatedAt: formatTimestamp(parseTimestamp(record.updatedAt) - 1) };
+  const partialRecord = { ...record, updatedAt: getExportTimestamp(record.updatedAt) };
   for (const key of keys) delete partialRecord[key];
   return partialRecord;
 }

@@ -1,21 +1,31 @@
+import { indexById } from '../../utils/collections';
 import type { ChangeSet, RecordChange } from '../editing/changeSet';
+import { ChangeSetBuilder } from '../editing/ChangeSetBuilder';
 import { compareVersions } from '../merge/mergeDatasets';
 import type { Dataset, RecordLists } from '../records/dataset';
-import { PERSON_DEFAULTS, POSITION_DEFAULTS } from '../records/defaults';
+import { PERSON_DEFAULTS } from '../records/defaults';
 import { copyViewState } from '../records/recordContent';
+import { getVisibleRecords } from '../records/resolveDataset';
 import { resolveParentIds } from '../records/resolveParentIds';
-import type { DatasetRecord } from '../records/schemas';
-import { getUserEditTimestamp } from '../records/timestamps';
+import type { DatasetRecord, Position } from '../records/schemas';
+import { getImportTimestamp, getUserEditTimestamp } from '../records/timestamps';
 import type { ImportedRecords } from './parseJsonImport';
 
-/** Gives each key that `records` omit its value in `dataset`, or its default if the record is new. */
+/** A new position of a draft gets the notes of its source position, which applying the draft would otherwise erase. */
+function getLocalNotes({ positions }: Dataset, { id, sourcePositionId }: Omit<Position, 'notes'>): string {
+  const local = positions.get(id);
+  if (local && !local.deleted) return local.notes;
+  return sourcePositionId === null ? '' : (positions.get(sourcePositionId)?.notes ?? '');
+}
+
+/** Gives each key that `records` omit its value in `dataset`, or its default if there is none. */
 export function fillOmittedKeys(dataset: Dataset, records: ImportedRecords): RecordLists {
   return {
     organizations: records.organizations,
-    positions: records.positions.map((position) => {
-      const local = dataset.positions.get(position.id) ?? POSITION_DEFAULTS;
-      return { notes: local.notes, ...position };
-    }),
+    positions: records.positions.map((position) => ({
+      ...position,
+      notes: position.notes ?? getLocalNotes(dataset, position),
+    })),
     people: records.people.map((person) => {
       const local = dataset.people.get(person.id) ?? PERSON_DEFAULTS;
       return { jobNote: local.jobNote, contactId: local.contactId, ...person };
@@ -37,35 +47,56 @@ function omitDeletedRecords(records: RecordLists): RecordLists {
   };
 }
 
-function listChanges<Item extends DatasetRecord>(
-  localRecords: ReadonlyMap<string, Item>,
+function listImportChanges<Item extends DatasetRecord>(
+  storedRecords: ReadonlyMap<string, Item>,
+  visibleRecords: ReadonlyMap<string, Item>,
   importedRecords: readonly Item[],
   now: number,
 ): RecordChange<Item>[] {
   const changes: RecordChange<Item>[] = [];
   for (const record of importedRecords) {
     const { id } = record;
-    const before = localRecords.get(id);
+    const before = storedRecords.get(id);
+    // An export holds resolved records, so it is compared with the resolved local version.
+    const visible = visibleRecords.get(id);
     if (!before) {
       changes.push({ id, before: null, after: record });
-    } else if (before.deleted) {
+    } else if (!visible) {
       changes.push({ id, before, after: { ...record, updatedAt: getUserEditTimestamp(before.updatedAt, now) } });
-    } else if (compareVersions(record, before) > 0) {
-      changes.push({ id, before, after: copyViewState(record, before) });
+    } else if (compareVersions(record, visible) > 0) {
+      const updatedAt = getImportTimestamp(before.updatedAt, record.updatedAt);
+      changes.push({ id, before, after: copyViewState({ ...record, updatedAt }, before) });
     }
   }
   return changes;
 }
 
+/** A deleted organization keeps its positions. Those that `imported` lacks must not reappear when it is revived. */
+function listStalePositionDeletions(dataset: Dataset, imported: RecordLists, now: number): RecordChange<Position>[] {
+  const revivedOrganizations = indexById(
+    imported.organizations.filter(({ id }) => dataset.organizations.get(id)?.deleted),
+  );
+  const importedPositions = indexById(imported.positions);
+  const writer = new ChangeSetBuilder(dataset, now).positions;
+  for (const { id, orgId } of dataset.positions.values()) {
+    if (revivedOrganizations.has(orgId) && !importedPositions.has(id)) writer.deleteAutomatically(id);
+  }
+  return writer.listChanges();
+}
+
 /**
- * Returns the changes that import `records` into `dataset`. Nothing is deleted: an unknown id keeps the file's
- * timestamp, a local tombstone is revived as a user edit, and otherwise the newer version wins.
+ * Returns the changes that import `records` into `dataset`. No visible record is deleted: an unknown id keeps the
+ * file's timestamp, a deleted record is revived as a user edit, and otherwise the newer version wins.
  */
 export function importRecords(dataset: Dataset, records: ImportedRecords, now: number): ChangeSet {
-  const { organizations, positions, people } = omitDeletedRecords(fillOmittedKeys(dataset, records));
+  const imported = omitDeletedRecords(fillOmittedKeys(dataset, records));
+  const visible = getVisibleRecords(dataset);
   return {
-    organizations: listChanges(dataset.organizations, organizations, now),
-    positions: listChanges(dataset.positions, positions, now),
-    people: listChanges(dataset.people, people, now),
+    organizations: listImportChanges(dataset.organizations, visible.organizations, imported.organizations, now),
+    positions: [
+      ...listImportChanges(dataset.positions, visible.positions, imported.positions, now),
+      ...listStalePositionDeletions(dataset, imported, now),
+    ],
+    people: listImportChanges(dataset.people, visible.people, imported.people, now),
   };
 }

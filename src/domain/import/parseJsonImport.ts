@@ -11,15 +11,16 @@ import {
 } from '../records/schemas';
 import type { ImportError, ImportResult } from './importErrors';
 
-/** An export for other people omits the private keys `notes`, `jobNote` and `contactId`. */
+// An export for other people omits the private keys `notes`, `jobNote` and `contactId`.
+const importedPositionSchema = positionSchema.partial({ notes: true });
+const importedPersonSchema = personFieldsSchema
+  .partial({ jobNote: true, contactId: true })
+  .refine((person) => person.deleted || hasName(person), MISSING_NAME_ISSUE);
+
 const importedRecordsSchema = z.object({
-  organizations: z.array(organizationSchema),
-  positions: z.array(positionSchema.partial({ notes: true })),
-  people: z.array(
-    personFieldsSchema
-      .partial({ jobNote: true, contactId: true })
-      .refine((person) => person.deleted || hasName(person), MISSING_NAME_ISSUE),
-  ),
+  organizations: z.array(organizationSchema).readonly(),
+  positions: z.array(importedPositionSchema).readonly(),
+  people: z.array(importedPersonSchema).readonly(),
 });
 
 export type ImportedRecords = z.infer<typeof importedRecordsSchema>;

@@ -1,5 +1,10 @@
-import type { DatasetRecord } from './schemas';
-import { organizationSchema, personFieldsSchema, positionSchema, positionStyleSchema } from './schemas';
+import {
+  organizationSchema,
+  personFieldsSchema,
+  positionSchema,
+  positionStyleSchema,
+  type DatasetRecord,
+} from './schemas';
 
 /** Every record key in sorted order, except the version (`updatedAt`) and the per-device `collapsed`. */
 const CONTENT_KEYS = [organizationSchema, positionSchema, positionStyleSchema, personFieldsSchema]
@@ -36,7 +41,5 @@ export function serializeContent(record: DatasetRecord): string {
 
 /** Returns `record` with the per-device `collapsed` value of `local`, the version that it replaces. */
 export function copyViewState<Item extends DatasetRecord>(record: Item, local: Item): Item {
-  // Undo and restore spread the result over `local`, which would otherwise keep a key that `record` lacks.
-  if ('sourceChecksum' in local && !('sourceChecksum' in record)) return { ...record, sourceChecksum: undefined };
   return 'collapsed' in local ? { ...record, collapsed: local.collapsed } : record;
 }

@@ -71,6 +71,20 @@ export const resolveDataset = memoizeByIdentity((dataset: Dataset): ResolvedData
   return { organizations, people, trees };
 });
 
+function listPositions({ trees }: ResolvedDataset): Position[] {
+  return [...trees.values()].flatMap((tree) => [...tree.positions.values()]);
+}
+
+/** Returns the records of `resolveDataset(dataset)` by id, with the positions of all organizations in one map. */
+export function getVisibleRecords(dataset: Dataset): Dataset {
+  const resolved = resolveDataset(dataset);
+  return {
+    organizations: resolved.organizations,
+    positions: indexById(listPositions(resolved)),
+    people: resolved.people,
+  };
+}
+
 /** Returns the tree of `organizationId`, which is empty if the organization is deleted or unknown. */
 export function getTree(resolved: ResolvedDataset, organizationId: string): PositionTree {
   return resolved.trees.get(organizationId) ?? EMPTY_TREE;
@@ -81,10 +95,8 @@ export function getHolder(people: PeopleById, position: Pick<Position, 'personId
   return position.personId === null ? undefined : people.get(position.personId);
 }
 
-/** Groups the filled positions of all organizations by `personId`. The key `null` holds the open positions. */
+/** Groups the positions of all organizations by `personId`. The key `null` holds the open positions. */
 export const groupPositionsByPersonId = memoizeByIdentity(
-  (resolved: ResolvedDataset): ReadonlyMap<string | null, readonly Position[]> => {
-    const positions = [...resolved.trees.values()].flatMap((tree) => [...tree.positions.values()]);
-    return groupByKey(positions, (position) => position.personId);
-  },
+  (resolved: ResolvedDataset): ReadonlyMap<string | null, readonly Position[]> =>
+    groupByKey(listPositions(resolved), (position) => position.personId),
 );

@@ -19,3 +19,13 @@ export function getUserEditTimestamp(previous: string, now: number): string {
 export function getAutomaticWriteTimestamp(previous: string): string {
   return formatTimestamp(parseTimestamp(previous) + AUTOMATIC_WRITE_INCREMENT_MS);
 }
+
+/** Returns `imported`, or a later timestamp on a tie: sync uploads a record only if its `updatedAt` has changed. */
+export function getImportTimestamp(previous: string, imported: string): string {
+  return parseTimestamp(imported) > parseTimestamp(previous) ? imported : getAutomaticWriteTimestamp(previous);
+}
+
+/** Returns the `updatedAt` of a record that is exported without its private fields, which loses to the `original`. */
+export function getExportTimestamp(original: string): string {
+  return formatTimestamp(parseTimestamp(original) - 1);
+}

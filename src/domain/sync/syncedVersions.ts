@@ -2,6 +2,7 @@ import { compareVersions } from '../merge/mergeDatasets';
 import { COLLECTION_NAMES, type Dataset } from '../records/dataset';
 import { hasSameContent } from '../records/recordContent';
 import type { DatasetRecord } from '../records/schemas';
+import { getExportTimestamp, parseTimestamp } from '../records/timestamps';
 
 /**
  * Maps a record id to the `updatedAt` at which the local record equaled the remote one. Every change of content
@@ -33,12 +34,22 @@ function isVisible(record: DatasetRecord, dataset: Dataset): boolean {
   return !('orgId' in record) || dataset.organizations.get(record.orgId)?.deleted === false;
 }
 
+/** Returns true if `record` was imported from an export of `original`: 1 ms older, and without its private fields. */
+function isExportOf(record: DatasetRecord, original: DatasetRecord): boolean {
+  const privateFields = { notes: '', jobNote: '', contactId: null };
+  return (
+    parseTimestamp(record.updatedAt) === parseTimestamp(getExportTimestamp(original.updatedAt)) &&
+    hasSameContent({ ...record, ...privateFields }, { ...original, ...privateFields })
+  );
+}
+
 /** Counts the unsynced records of `local` that `merged` changes, revives, or hides with their organization. */
 export function countOverwrittenEdits(local: Dataset, merged: Dataset, versions: SyncedVersions): number {
   const overwrittenRecords = COLLECTION_NAMES.flatMap((name) =>
     listUnsyncedRecords(local[name], versions).filter((before) => {
       const after = merged[name].get(before.id);
-      return after && isVisible(after, merged) ? !hasSameContent(before, after) : isVisible(before, local);
+      if (!after || !isVisible(after, merged)) return isVisible(before, local);
+      return !hasSameContent(before, after) && !isExportOf(before, after);
     }),
   );
   return overwrittenRecords.length;

@@ -4,7 +4,7 @@ import { restoreBackup } from '../../domain/backup/restoreBackup';
 import { hasContentChange, type ChangeSet } from '../../domain/editing/changeSet';
 import type { EditContext } from '../../domain/editing/edit';
 import type { ImportResult } from '../../domain/import/importErrors';
-import type { Dataset } from '../../domain/records/dataset';
+import { listRecords, type Dataset } from '../../domain/records/dataset';
 import { parseDocument } from '../../domain/records/document';
 import type { SyncRemote } from '../sync/SyncProvider';
 import type { SyncDependencies, SyncService } from '../sync/SyncService';
@@ -18,16 +18,7 @@ export type BackupResult = ImportResult<{ records: BackupRecords }> | null;
 function parseBackup(text: string | undefined): BackupResult {
   if (text === undefined) return null;
   const result = parseDocument(text);
-  if (!result.ok) return result;
-  const { organizations, positions, people } = result.dataset;
-  return {
-    ok: true,
-    records: {
-      organizations: [...organizations.values()],
-      positions: [...positions.values()],
-      people: [...people.values()],
-    },
-  };
+  return result.ok ? { ok: true, records: listRecords(result.dataset) } : result;
 }
 
 /** Takes snapshots, reads backups, and applies the changes that a snapshot must precede. */

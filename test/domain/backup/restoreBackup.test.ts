@@ -31,6 +31,23 @@ test('a record that differs only in collapsed is not written', () => {
   expect(restoreBackup(dataset, buildBackup({ positions: [director] }), NOW)).toEqual(EMPTY_CHANGE_SET);
 });
 
+test('a position that is open because its holder is deleted is not written', () => {
+  const person = buildPerson({ deleted: true });
+  const dataset = buildDataset({ positions: [{ ...director, personId: person.id }], people: [person] });
+
+  expect(restoreBackup(dataset, buildBackup({ positions: [director] }), NOW)).toEqual(EMPTY_CHANGE_SET);
+});
+
+test('a position that is open in the backup stays open when its last holder is revived', () => {
+  const person = buildPerson();
+  const people = [{ ...person, deleted: true }];
+  const dataset = buildDataset({ positions: [{ ...director, personId: person.id }], people });
+
+  const restored = applyRestore(dataset, buildBackup({ positions: [director], people: [person] }));
+
+  expect(restored.positions.get(director.id)?.personId).toBeNull();
+});
+
 test('a person that the backup lacks becomes a tombstone without personal data', () => {
   const person = buildPerson({ email: 'mei@example.com' });
 

@@ -1,18 +1,15 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { applyChangeSet } from '../../../src/domain/editing/changeSet';
 import { serializeOrganizationCsv } from '../../../src/domain/export/csvExport';
-import { serializeBackup, serializeOrganizationJson } from '../../../src/domain/export/jsonExport';
-import { importRecords } from '../../../src/domain/import/importRecords';
 import { parseJsonImport } from '../../../src/domain/import/parseJsonImport';
-import { createDataset, listRecords, type Dataset } from '../../../src/domain/records/dataset';
+import { createDataset, listRecords } from '../../../src/domain/records/dataset';
 import { serializeDocument } from '../../../src/domain/records/document';
 import { formatPersonName } from '../../../src/domain/records/personName';
 import { traverseTree, type PositionTree } from '../../../src/domain/records/positionTree';
 import { getHolder, getTree, resolveDataset, type PeopleById } from '../../../src/domain/records/resolveDataset';
 import { createForestArbitrary, getPropertyOptions } from '../../builders/arbitraries';
-import { NOW } from '../../builders/edits';
-import { buildDataset, buildOrganization, buildPerson, ORGANIZATION_ID } from '../../builders/records';
+import { exportBackup, exportWithoutNotes, importJson } from '../../builders/jsonFiles';
+import { buildDataset, buildPerson, ORGANIZATION_ID } from '../../builders/records';
 import { importLines } from '../../builders/spreadsheets';
 
 const CHARACTERS = [...'aZ07 ,;|\t"\'=+-@<&éß김م🙂'];
@@ -43,11 +40,6 @@ function listTreeContent(tree: PositionTree, people: PeopleById) {
   });
 }
 
-function importJson(dataset: Dataset, text: string) {
-  const result = parseJsonImport(text);
-  return result.ok ? applyChangeSet(dataset, importRecords(dataset, result.records, NOW)) : result.error;
-}
-
 test('CSV export then import reproduces the tree', () => {
   fc.assert(
     fc.property(datasetArbitrary, (dataset) => {
@@ -64,7 +56,7 @@ test('CSV export then import reproduces the tree', () => {
 test('backup export then import reproduces the dataset', () => {
   fc.assert(
     fc.property(datasetArbitrary, (dataset) => {
-      expect(importJson(createDataset(), serializeBackup(resolveDataset(dataset)))).toEqual(dataset);
+      expect(importJson(createDataset(), exportBackup(dataset))).toEqual(dataset);
     }),
     getPropertyOptions(),
   );
@@ -73,10 +65,7 @@ test('backup export then import reproduces the dataset', () => {
 test('importing an export without notes into its source changes nothing', () => {
   fc.assert(
     fc.property(datasetArbitrary, (dataset) => {
-      const tree = getTree(resolveDataset(dataset), ORGANIZATION_ID);
-      const content = { organization: buildOrganization({ id: ORGANIZATION_ID }), tree, people: dataset.people };
-
-      expect(importJson(dataset, serializeOrganizationJson(content, { includeNotes: false }))).toBe(dataset);
+      expect(importJson(dataset, exportWithoutNotes(dataset))).toBe(dataset);
     }),
     getPropertyOptions(),
   );

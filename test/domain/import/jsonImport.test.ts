@@ -1,10 +1,9 @@
-import { applyChangeSet } from '../../../src/domain/editing/changeSet';
 import { describeImportError } from '../../../src/domain/import/importErrors';
-import { importRecords } from '../../../src/domain/import/importRecords';
 import { parseJsonImport } from '../../../src/domain/import/parseJsonImport';
 import { createDataset, listRecords, type Dataset } from '../../../src/domain/records/dataset';
 import { formatTimestamp } from '../../../src/domain/records/timestamps';
 import { NOW } from '../../builders/edits';
+import { importJson } from '../../builders/jsonFiles';
 import { buildDataset, buildOrganization, buildPerson, buildPosition, createTestId } from '../../builders/records';
 
 const LATER = '2027-01-05T09:00:00.000Z';
@@ -14,9 +13,7 @@ function buildDocument(fields: object) {
 }
 
 function importDocument(dataset: Dataset, fields: object) {
-  const result = parseJsonImport(buildDocument(fields));
-  if (!result.ok) throw new Error(`Document was rejected with error ${result.error.code}`);
-  return applyChangeSet(dataset, importRecords(dataset, result.records, NOW));
+  return importJson(dataset, buildDocument(fields));
 }
 
 function getErrorMessage(text: string) {
