@@ -16,6 +16,7 @@ import { buildChartDocument } from '../../src/domain/print/chartDocument';
 import { serializeHtml } from '../../src/domain/print/serializeHtml';
 import { createDataset, type Dataset } from '../../src/domain/records/dataset';
 import { getTree, resolveDataset, type ResolvedDataset } from '../../src/domain/records/resolveDataset';
+import { formatCount } from '../../src/utils/text';
 import { createRandom } from '../sample-data/random';
 
 export const OUTPUT_FORMATS = ['json', 'csv', 'html'] as const;
@@ -43,6 +44,11 @@ function addSpreadsheet(
   const mappingWarning = getMappingWarning(options.mapping);
   if (!hasTitleOrName(options.mapping)) throw new Error(`${file.name}: ${mappingWarning}`);
   if (mappingWarning !== null) logWarning(`${file.name}: ${mappingWarning}`);
+  if (plan.equalNameCount > 0) {
+    logWarning(
+      `${file.name}: Equal names without an email count as one person, in ${formatCount(plan.equalNameCount, 'row')}.`,
+    );
+  }
   for (const { label, detail } of plan.issues.map(describeRowIssue)) logWarning(`${file.name}: ${label}. ${detail}.`);
 
   // Ids are seeded by the content, so that converting the same chart twice gives output that can be diffed.

@@ -41,6 +41,15 @@ test('keeps the notes that an earlier file with a newer version omits', async ()
   expect(JSON.parse(output).positions).toMatchObject([{ title: 'President', notes: 'Retires in May' }]);
 });
 
+test('warns if equal names count as one person', async () => {
+  const file = buildPickedFile('staff.csv', 'Name,Title,Manager\nAnn Lee,CEO,\nAnn Lee,CFO,CEO');
+  const logWarning = jest.fn();
+
+  await convertFiles([file], { ...OPTIONS, format: 'json', logWarning });
+
+  expect(logWarning).toHaveBeenCalledWith('staff.csv: Equal names without an email count as one person, in 1 row.');
+});
+
 test('writes the print document', async () => {
   expect(await convertFiles([STAFF_FILE], { ...OPTIONS, format: 'html' })).toMatch(/<html.*Bo Chen/s);
 });

@@ -14,6 +14,7 @@ test.each([
   ['quoted cells', LINES.map((line) => `"${line.replaceAll(',', '","')}"`)],
   ['no-break spaces', LINES.map((line) => line.replaceAll(' ', '\u00a0'))],
   ['CRLF line ends', [LINES.join('\r\n')]],
+  ['quoted cells and CRLF line ends', LINES.map((line) => `"${line.replaceAll(',', '","')}"\r`)],
   ['CR line ends', [LINES.join('\r')]],
   ['empty rows', LINES.flatMap((line) => ['', line, ',,'])],
   ['a title above the header', ['Staff list; January, 2027', 'Title:,Sales,Manager:,Ann Lee', ...LINES]],
@@ -42,6 +43,10 @@ test('does not take a row whose values resemble column names for the header', ()
   ]);
 
   expect(spreadsheet.header.rowNumber).toBe(1);
+});
+
+test('a CRLF inside a cell becomes a line feed', () => {
+  expect(importLines(['Title,Notes', 'CEO,"One\r\nTwo"']).positions).toMatchObject([{ notes: 'One\nTwo' }]);
 });
 
 test('composes decomposed accents', () => {

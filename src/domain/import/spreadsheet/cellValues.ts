@@ -6,9 +6,11 @@ import type { SpreadsheetRow } from './parseSpreadsheet';
 /** What databases and people write in place of an empty cell. */
 const NULL_MARKER = /^(#?n\/a|null|none|[-–—]+)$/i;
 const VACANCY_MARKER =
-  /^[-([<*\s]*(vacant|vacancy|open|unfilled|t\.?b\.?[acdh]|to be (hired|determined))( (position|post|role))?[-)\]>*.\s]*$/i;
+  /^[-([<*\s]*(vacant|vacancy|open|unfilled|t\.?b\.?[acdh]|to be (hired|determined|confirmed|appointed)|\?)( (position|post|role))?[-)\]>*.\s]*$/i;
 /** Text after a comma that is not a first name, as in `Ann Lee, PhD`. */
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|esq|ph\.?d|m\.?d|mba|cpa|cfa|pmp|rn|[cmo]be|inc|ltd|llc)\.?$/i;
+/** Matches where the remark of `Vacant 2`, `TBD (new)` or `Open - starts in May` begins. */
+const VACANCY_REMARK_START = /[\d#(:[]| [-–—] /;
 
 /** Returns the cell as one line of text. */
 export function readLine(row: SpreadsheetRow, columnIndex: number | null): string {
@@ -22,25 +24,53 @@ export function readOptionalLine(row: SpreadsheetRow, columnIndex: number | null
   return NULL_MARKER.test(line) ? '' : line;
 }
 
-/** Parses `First Last`, `First Last, Suffix` or `Last, First`. */
+/** Splits `Ann Lee (On Leave) [C]` into `Ann Lee` and the bracketed rest, which keeps its leading space. */
+export function splitRemark(text: string): [text: string, remark: string] {
+  const remarkIndex = /[)\]]$/.test(text) ? text.search(/ [([]/) : -1;
+  return remarkIndex === -1 ? [text, ''] : [text.slice(0, remarkIndex), text.slice(remarkIndex)];
+}
+
+/** Parses `First Last` or `Last, First`. A suffix such as `, Jr.` and a remark in brackets follow the last name. */
 export function parseFullName(fullName: string): PersonName {
-  const [beforeComma, afterComma, ...otherParts] = fullName.split(',').map((part) => part.trim());
-  if (!beforeComma || !afterComma || otherParts.length > 0) return splitFullName(fullName);
-  if (!NAME_SUFFIX.test(afterComma)) return { firstName: afterComma, lastName: beforeComma };
-  const { firstName, lastName } = splitFullName(`${beforeComma},`);
-  return { firstName, lastName: `${lastName} ${afterComma}`.trim() };
+  const [text, remark] = splitRemark(fullName);
+  const [firstPart = '', ...otherParts] = text.split(',').map((part) => part.trim());
+  const suffixes = otherParts.filter((part) => NAME_SUFFIX.test(part));
+  const [givenName, ...extraParts] = otherParts.filter((part) => !NAME_SUFFIX.test(part));
+  if (firstPart === '' || givenName === '' || extraParts.length > 0) return splitFullName(fullName);
+  const name = givenName ? { firstName: givenName, lastName: firstPart } : splitFullName(firstPart);
+  if (name.lastName === '') return splitFullName(fullName);
+  return { firstName: name.firstName, lastName: [name.lastName, ...suffixes].join(', ') + remark };
+}
+
+function isVacancyMarker(text: string): boolean {
+  return text === '' || NULL_MARKER.test(text) || VACANCY_MARKER.test(text);
 }
 
 function isVacancy(text: string): boolean {
-  return text === '' || NULL_MARKER.test(text) || VACANCY_MARKER.test(text);
+  const [textBeforeRemark = ''] = text.split(VACANCY_REMARK_START, 1);
+  return isVacancyMarker(text) || VACANCY_MARKER.test(textBeforeRemark);
+}
+
+/** Returns the name cells of `row` as written, except for the row's own id in `Ann Lee (1042)`. */
+function readNameCells(row: SpreadsheetRow, mapping: ColumnMapping): PersonName {
+  const firstName = readLine(row, mapping.name)
+    .replace(` (${readLine(row, mapping.id)})`, '')
+    .trim();
+  return { firstName, lastName: readLine(row, mapping.lastName) };
 }
 
 /** Returns the name of the person in `row`, or `null` if the position is open. */
 export function readPersonName(row: SpreadsheetRow, mapping: ColumnMapping): PersonName | null {
-  const name = { firstName: readLine(row, mapping.name), lastName: readLine(row, mapping.lastName) };
-  if (mapping.lastName === null) return isVacancy(name.firstName) ? null : parseFullName(name.firstName);
-  const isOpen = isVacancy(formatPersonName(name)) || (isVacancy(name.firstName) && isVacancy(name.lastName));
-  return isOpen ? null : name;
+  const cells = readNameCells(row, mapping);
+  if (mapping.lastName === null) return isVacancy(cells.firstName) ? null : parseFullName(cells.firstName);
+  const isOpen = isVacancy(formatPersonName(cells)) || (isVacancy(cells.firstName) && isVacancy(cells.lastName));
+  return isOpen ? null : cells;
+}
+
+/** Returns the name by which other rows can refer to `row`. `Vacant 2` identifies a row, and a bare `TBD` does not. */
+export function readReferenceName(row: SpreadsheetRow, mapping: ColumnMapping): string {
+  const name = formatPersonName(readPersonName(row, mapping) ?? readNameCells(row, mapping));
+  return isVacancyMarker(name) ? '' : name;
 }
 
 /** Returns a key under which texts that differ only in case, accents or spacing are equal. */
@@ -48,6 +78,6 @@ export function createTextKey(text: string): string {
   return foldText(text).replace(/\s+/g, ' ');
 }
 
-export function createNameKey(name: PersonName | null): string {
-  return name ? createTextKey(formatPersonName(name)) : '';
+export function createNameKey(name: PersonName): string {
+  return createTextKey(formatPersonName(name));
 }

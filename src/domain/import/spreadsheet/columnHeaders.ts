@@ -1,8 +1,18 @@
 import { foldText } from '../../../utils/search';
 
-/** What a column holds, judged by its header alone. */
+/** What a column holds, judged by its header alone. An `excluded` column is never proposed, but the user can map it. */
 export type HeaderKind =
-  'manager' | 'title' | 'fullName' | 'firstName' | 'lastName' | 'department' | 'email' | 'phone' | 'notes' | 'id';
+  | 'excluded'
+  | 'manager'
+  | 'title'
+  | 'fullName'
+  | 'firstName'
+  | 'lastName'
+  | 'department'
+  | 'email'
+  | 'phone'
+  | 'notes'
+  | 'id';
 
 interface HeaderMatch {
   kind: HeaderKind;
@@ -15,6 +25,14 @@ interface HeaderMatch {
  * email column.
  */
 const HEADER_PATTERNS: readonly (readonly [HeaderKind, readonly RegExp[]])[] = [
+  // Managers other than the direct one. Their values resolve just as well, and would give a wrong chart.
+  [
+    'excluded',
+    [
+      /dotted|matrix|skiplevel|(manager|supervisor)level\d/,
+      /(indirect|secondary|previous|former|hiring|(second|2nd)level|l(evel)?0?[2-9]|managers|^hr)(manager|supervisor)/,
+    ],
+  ],
   [
     'manager',
     [
@@ -25,7 +43,7 @@ const HEADER_PATTERNS: readonly (readonly [HeaderKind, readonly RegExp[]])[] = [
   [
     'title',
     [
-      /^(job|position|business|post|role|working|employee)title$/,
+      /^(job|position|business|post|role|working|employee)title(description)?$/,
       /^title$/,
       /^(position|role|job|post|designation)(name|role|profile)?$/,
     ],
@@ -34,12 +52,12 @@ const HEADER_PATTERNS: readonly (readonly [HeaderKind, readonly RegExp[]])[] = [
     'fullName',
     [
       /^(employee|worker|person|staff)?(full)?name$/,
-      /^(display|preferred|legal|contact)(full)?name$|^lastnamefirstname$/,
-      /^(employee|worker|person|incumbent|(post|position)?holder|(staff|team)member)(name)?$/,
+      /^(display|preferred|legal|contact|payroll)(full)?name$|^lastnamefirstname$/,
+      /^(employee|worker|person|incumbent|(post|position)?holder|(staff|team)member)(name)?$|^who$/,
     ],
   ],
-  ['firstName', [/^(employee|legal)?(first|given|fore)names?$/, /^(first|fname|preferredfirstname)$/]],
-  ['lastName', [/^(employee|legal)?(last|family|sur)name$/, /^(last|lname|preferredlastname)$/]],
+  ['firstName', [/^(employee|legal(name)?)?(first|given|fore)names?$/, /^(first|fname|preferred(name)?firstname)$/]],
+  ['lastName', [/^(employee|legal(name)?)?(last|family|sur)name$/, /^(last|lname|preferred(name)?lastname)$/]],
   [
     'department',
     [
@@ -60,21 +78,26 @@ const HEADER_PATTERNS: readonly (readonly [HeaderKind, readonly RegExp[]])[] = [
   ],
 ];
 
+/** Marks an email or phone column whose values must not reach exports and team emails by default. */
+const PRIVATE_CONTACT_HEADER = /home|personal|private|recovery|alternat|emergency|next.?of.?kin|spouse/i;
+
 const IDENTIFYING_KINDS: readonly HeaderKind[] = ['title', 'fullName', 'firstName', 'lastName'];
 
 /**
- * Removes case, accents, spaces, punctuation and parenthesized remarks: `E-mail (work)` becomes `email`. The `#` of
+ * Removes case, accents, spaces, punctuation and remarks in brackets: `E-mail (work)` becomes `email`. The `#` of
  * `Employee #` is kept, because it distinguishes an id from a name.
  */
 function normalizeHeader(header: string): string {
-  return foldText(header).replace(/\([^()]*\)|[^a-z0-9#]|^#/g, '');
+  return foldText(header).replace(/\([^()]*\)| \[[^[\]]*\]|[^a-z0-9#]|^#/g, '');
 }
 
 function matchHeader(header: string): HeaderMatch | null {
   const normalizedHeader = normalizeHeader(header);
   for (const [kind, patterns] of HEADER_PATTERNS) {
     const rank = patterns.findIndex((pattern) => pattern.test(normalizedHeader));
-    if (rank !== -1) return { kind, rank };
+    if (rank === -1) continue;
+    const isPrivate = (kind === 'email' || kind === 'phone') && PRIVATE_CONTACT_HEADER.test(header);
+    return { kind: isPrivate ? 'excluded' : kind, rank };
   }
   return null;
 }

@@ -41,17 +41,25 @@ export function sampleFilledRows({ rows }: Spreadsheet, columnIndex: number): Sp
   return sample;
 }
 
-/** Returns false if every position would be untitled and open. */
-export function hasTitleOrName(mapping: ColumnMapping): boolean {
-  return mapping.title !== null || mapping.name !== null || mapping.lastName !== null;
+function hasNameColumn(mapping: ColumnMapping): boolean {
+  return mapping.name !== null || mapping.lastName !== null;
 }
 
-/** Returns the sentence that tells the user which essential column `mapping` lacks. */
+/** Returns false if every position would be untitled and open. */
+export function hasTitleOrName(mapping: ColumnMapping): boolean {
+  return mapping.title !== null || hasNameColumn(mapping);
+}
+
+/** Returns the text that tells the user which essential columns `mapping` lacks. */
 export function getMappingWarning(mapping: ColumnMapping): string | null {
   if (!hasTitleOrName(mapping)) {
     return 'No column is chosen for Title or Person. The first row must hold column names, such as "Title" and "Name".';
   }
-  return mapping.manager === null ? 'No column is chosen for "Reports to", so everyone is on one level.' : null;
+  const warnings = [
+    !hasNameColumn(mapping) && 'No column is chosen for Person, so every position is open.',
+    mapping.manager === null && 'No column is chosen for "Reports to", so everyone is on one level.',
+  ];
+  return warnings.filter(Boolean).join(' ') || null;
 }
 
 export function getColumnLabel({ header }: Spreadsheet, columnIndex: number): string {

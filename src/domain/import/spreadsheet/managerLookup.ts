@@ -1,5 +1,14 @@
 import { groupByKey } from '../../../utils/collections';
-import { createNameKey, createTextKey, parseFullName, readLine, readOptionalLine, readPersonName } from './cellValues';
+import {
+  createNameKey,
+  createTextKey,
+  parseFullName,
+  readLine,
+  readOptionalLine,
+  readPersonName,
+  readReferenceName,
+  splitRemark,
+} from './cellValues';
 import type { ColumnMapping } from './columnMapping';
 import type { SpreadsheetRow } from './parseSpreadsheet';
 
@@ -7,7 +16,7 @@ import type { SpreadsheetRow } from './parseSpreadsheet';
 export type RowLookup = (reference: string) => readonly SpreadsheetRow[] | undefined;
 
 /** Matches `Ann Lee (1042)` and `Ann Lee <ann@example.com>`. */
-const QUALIFIED_REFERENCE = /^([^(<]+)[(<]([^()<>]+)[)>]$/;
+const QUALIFIED_REFERENCE = /^(.+)[(<]([^()<>]+)[)>]$/;
 
 /** Captures the digits of an integer, with any thousands separators and without a fraction of zeros. */
 const FORMATTED_INTEGER = /^(\d{1,3}(?:[ ,.']\d{3})+|\d+)(?:[.,]00?)?$/;
@@ -42,11 +51,16 @@ export function createIdLookup(rows: readonly SpreadsheetRow[], idColumn: number
 /** Looks rows up by email, then by name, then by title. */
 export function createTextLookup(rows: readonly SpreadsheetRow[], mapping: ColumnMapping): RowLookup {
   const findEmail = createLazyIndex(rows, (row) => createTextKey(readOptionalLine(row, mapping.email)));
-  const findName = createLazyIndex(rows, (row) => createNameKey(readPersonName(row, mapping)));
+  const findName = createLazyIndex(rows, (row) => createTextKey(readReferenceName(row, mapping)));
+  const findNameWithoutRemark = createLazyIndex(rows, (row) => {
+    const name = readPersonName(row, mapping);
+    return name ? splitRemark(createNameKey(name))[0] : '';
+  });
   const findTitle = createLazyIndex(rows, (row) => createTextKey(readLine(row, mapping.title)));
   return (reference) => {
     const key = createTextKey(reference);
-    return findEmail(key) ?? findName(createNameKey(parseFullName(reference))) ?? findTitle(key);
+    const nameKey = createNameKey(parseFullName(reference));
+    return findEmail(key) ?? findName(nameKey) ?? findNameWithoutRemark(nameKey) ?? findTitle(key);
   };
 }
 

@@ -29,13 +29,14 @@ interface HeaderCandidate {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const CONTROL_OR_NON_ASCII = /[^ -~]/;
 const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 /** One recognized cell does not make a header, because "Employee" can also be a value. */
 const MIN_HEADER_KIND_COUNT = 2;
 
-/** Returns the first `maxRowCount` non-empty rows of `text`, whose lines must end in `\n`. */
+/** Returns the first `maxRowCount` non-empty rows of `text`, whose lines must end in `\n` or `\r\n`. */
 function parseRows(text: string, delimiter: string, maxRowCount: number): ParsedRow[] {
   const rows: ParsedRow[] = [];
   let rowNumber = 0;
@@ -43,25 +44,40 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
     delimiter,
     // On Hermes, Papa's own newline detection takes seconds for a file of quoted cells.
     newline: '\n',
-    step({ data, errors }, parser) {
+    // Fast mode splits the whole text into lines before the first step, which delays the refusal of a long file.
+    fastMode: false,
+    step({ data: cells, errors }, parser) {
       rowNumber += 1;
-      const cells = data.map((cell) => unescapeFormula(cell.trim()).trim());
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasInvalidQuotes: errors.length > 0 });
+      if (cells.some((cell) => cell.trim() !== ''))
+        rows.push({ rowNumber, cells, hasInvalidQuotes: errors.length > 0 });
       if (rows.length === maxRowCount) parser.abort();
     },
   });
   return rows;
 }
 
+function normalizeCell(cell: string): string {
+  const text = cell.trim();
+  const normalizedText = CONTROL_OR_NON_ASCII.test(text)
+    ? text.normalize().replaceAll('\r', '').replace(NO_BREAK_SPACES, ' ')
+    : text;
+  return unescapeFormula(normalizedText).trim();
+}
+
+function normalizeRow({ rowNumber, cells }: SpreadsheetRow): SpreadsheetRow {
+  return { rowNumber, cells: cells.map(normalizeCell) };
+}
+
 function listHeaderCandidates(text: string): HeaderCandidate[] {
-  return DELIMITERS.flatMap((delimiter) =>
-    parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT).map(({ cells }, rowIndex) => ({
+  return DELIMITERS.flatMap((delimiter) => {
+    const rows = parseRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT).map(normalizeRow);
+    return rows.map(({ cells }, rowIndex) => ({
       delimiter,
       rowIndex,
       kindCount: countHeaderKinds(cells),
       filledCellCount: cells.filter(Boolean).length,
-    })),
-  );
+    }));
+  });
 }
 
 /**
@@ -82,7 +98,7 @@ function findHeader(text: string): HeaderCandidate | undefined {
 
 /** Parses delimiter-separated `text`. Rows above the header, empty rows and repeats of the header are skipped. */
 export function parseSpreadsheet(text: string): ImportResult<{ spreadsheet: Spreadsheet }> {
-  const normalizedText = text.normalize().replace(/\r\n?/g, '\n').replace(NO_BREAK_SPACES, ' ');
+  const normalizedText = text.replace(/\r(?!\n)/g, '\n');
   const candidate = findHeader(normalizedText);
   if (!candidate) return { ok: false, error: { code: 'noDataRows' } };
 
@@ -92,7 +108,7 @@ export function parseSpreadsheet(text: string): ImportResult<{ spreadsheet: Spre
   const invalidRow = allRows.find((row) => row.hasInvalidQuotes);
   if (invalidRow) return { ok: false, error: { code: 'invalidQuotes', rowNumber: invalidRow.rowNumber } };
 
-  const [header, ...bodyRows] = allRows.slice(candidate.rowIndex);
+  const [header, ...bodyRows] = allRows.slice(candidate.rowIndex).map(normalizeRow);
   const rows = bodyRows.filter(({ cells }) => header?.cells.some((cell, index) => cell !== cells[index]));
   if (!header || rows.length === 0) return { ok: false, error: { code: 'noDataRows' } };
   return { ok: true, spreadsheet: { header, rows } };
