@@ -59,6 +59,7 @@ export function matchPositions(dataset: Dataset, before: PositionTree, after: Po
 
   function matchByKey(getBeforeKey: KeySelector, getAfterKey: KeySelector): void {
     const beforeGroups = groupUnmatched(before, getBeforeKey);
+    if (beforeGroups.size === 0) return;
     for (const [key, afterGroup] of groupUnmatched(after, getAfterKey)) {
       // A key repeats if two devices applied the same draft. Sorting gives every device the same pairs.
       const candidates = beforeGroups.get(key)?.sort(compareIds) ?? [];
