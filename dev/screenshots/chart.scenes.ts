@@ -1,7 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { getCardCenter, liftCard, tapCard } from '../browser/chartPage';
 import { fillField, getButton, openChart, openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 async function openSampleChart(page: Page): Promise<void> {
   await openPreview(page, 'seed=sample');

@@ -1,7 +1,7 @@
-import { test } from '@playwright/test';
 import { copyAsDraft, removeLevel } from '../browser/draftPage';
 import { openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 test('a draft with changes', async ({ page }) => {
   await openPreview(page, 'seed=sample');

@@ -1,9 +1,10 @@
-import { test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { serializeDocument } from '../../src/domain/records/document';
 import { chooseImportFile } from '../browser/chooseImportFile';
 import { openPreview, tapButton } from '../browser/previewPage';
 import { generateOrganization } from '../sample-data/generateOrganization';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 async function importContent(page: Page, name: string, content: string | Uint8Array): Promise<void> {
   await openPreview(page);

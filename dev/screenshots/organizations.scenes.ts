@@ -1,6 +1,6 @@
-import { test } from '@playwright/test';
 import { openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 test('first launch', async ({ page }) => {
   await openPreview(page);

@@ -1,7 +1,7 @@
-import { test } from '@playwright/test';
 import { openPeopleTab } from '../browser/peoplePage';
 import { fillField, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 test('first person', async ({ page }) => {
   await openPeopleTab(page);

@@ -1,7 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { fillField, getButton, openPreview, tapButton } from '../browser/previewPage';
 import { connectDropbox } from '../browser/syncPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 async function renameOrganization(page: Page, name: string, newName: string): Promise<void> {
   await tapButton(page, `More, ${name}`);

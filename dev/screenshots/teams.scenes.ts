@@ -1,7 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { tapCard } from '../browser/chartPage';
 import { fillField, openChart, openPreview, tapButton } from '../browser/previewPage';
 import { captureScreen } from './capture';
+import { test } from './sceneTest';
 
 const SEARCH_LABEL = 'Search or type a new name';
 
