@@ -6,7 +6,7 @@ import { ChartCanvas } from '../components/chart/ChartCanvas';
 import { ChartMenuRows } from '../components/chart/ChartMenuRows';
 import { ChartToolbar } from '../components/chart/ChartToolbar';
 import { DepartmentLegend } from '../components/chart/DepartmentLegend';
-import { DragHint } from '../components/chart/DragHint';
+import { FirstUseHint } from '../components/chart/FirstUseHint';
 import { Outline } from '../components/chart/Outline';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -95,7 +95,7 @@ export function ChartScreen({ route, navigation }: StackScreenProps<'Chart'>): R
           <EmptyState
             graphic={<ChartIllustration />}
             title="No positions yet"
-            message="Start at the top, then add the people who report there."
+            message="Start with the position at the top, then add those that report to it."
           >
             <Button label="Add first position" icon="plus" onPress={() => addPosition(null)} />
           </EmptyState>
@@ -117,7 +117,7 @@ export function ChartScreen({ route, navigation }: StackScreenProps<'Chart'>): R
       {!isEmpty && !isOutline && (
         <>
           <DepartmentLegend tree={tree} />
-          {tree.positions.size > 1 && <DragHint />}
+          <FirstUseHint positionCount={tree.positions.size} />
           <ChartCanvas
             {...viewProps}
             key={rootId}

@@ -69,6 +69,7 @@ export function OrganizationsScreen(): ReactElement {
       {summaries.length === 0 ? (
         <EmptyState
           graphic="filter-variant"
+          tone="neutral"
           title={`No ${kindFilter} organizations`}
           message="Your organizations are all of another kind."
         >

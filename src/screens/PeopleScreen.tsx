@@ -36,7 +36,9 @@ export function PeopleScreen(): ReactElement {
 
   if (personCount === 0) {
     return (
-      <Screen header={<ScreenHeader variant="tab" title="People" actions={headerActions} />}>
+      <Screen
+        header={<ScreenHeader variant="tab" title="People" subtitle={formatPeopleCount(0)} actions={headerActions} />}
+      >
         <EmptyState
           graphic="account-group-outline"
           title="No people yet"
@@ -69,7 +71,8 @@ export function PeopleScreen(): ReactElement {
     <Screen header={header}>
       {matches.length === 0 ? (
         <EmptyState
-          graphic="account-search-outline"
+          graphic="magnify"
+          tone="neutral"
           title="No one found"
           message="Try another name, job note or email, or add them as a new person."
         >

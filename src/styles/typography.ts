@@ -31,5 +31,7 @@ export const TEXT_VARIANTS = StyleSheet.create({
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Limit of the system font scale in content. */
+export const MAX_FONT_SCALE = 2;
 /** Limit of the system font scale in controls whose width is fixed, such as tabs and toolbars. */
 export const COMPACT_MAX_FONT_SCALE = 1.25;

@@ -54,7 +54,7 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
           </Animated.View>
         </View>
       </GestureDetector>
-      {drag.activeDrag && <DragBanner drag={drag.activeDrag} />}
+      {drag.activeDrag && <DragBanner drag={drag.activeDrag} people={content.people} />}
       <View style={[styles.controls, drag.activeDrag && styles.hiddenControls]}>
         <View style={[styles.fitButton, { bottom: content.bottomInset }]}>
           <RoundButton icon="fit-to-screen-outline" label="Fit to screen" onPress={fitToScreen} />

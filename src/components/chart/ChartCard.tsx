@@ -12,6 +12,9 @@ import { Avatar, type AvatarPerson } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import type { TagProps } from '../common/Tag';
 
+/** Two lines at the regular font size hold about this many characters. A longer title uses a smaller size. */
+const MAX_REGULAR_TITLE_LENGTH = 30;
+
 interface ChartCardProps {
   title: string;
   holder: AvatarPerson | undefined;
@@ -34,6 +37,7 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
     highlightAllOpen,
     colors,
   );
+  const isLongTitle = title.length > MAX_REGULAR_TITLE_LENGTH;
   const boldStyle = appearance.isBold && styles.bold;
   const toggleColor = isExpanded ? 'onSurfaceVariant' : 'onAccent';
   const markColor = mark && colors[TONE_COLORS[mark.tone].foreground];
@@ -60,8 +64,8 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
       </View>
       <Text
         allowFontScaling={false}
-        numberOfLines={2}
-        style={[styles.title, boldStyle, { color: appearance.titleColor }]}
+        numberOfLines={3}
+        style={[styles.title, isLongTitle && styles.longTitle, boldStyle, { color: appearance.titleColor }]}
       >
         {title}
       </Text>

@@ -52,7 +52,12 @@ export function ChartMenuRows({
           <Row icon="unfold-less-horizontal" label="Collapse to" />
           <View style={styles.levelOptions}>
             {levelOptions.map((option) => (
-              <Chip key={option} label={formatCount(option, 'level')} onPress={() => showLevels(option)} />
+              <Chip
+                key={option}
+                label={formatCount(option, 'level')}
+                accessibilityHint="Hides the levels below"
+                onPress={() => showLevels(option)}
+              />
             ))}
           </View>
         </View>

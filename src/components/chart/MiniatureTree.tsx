@@ -29,7 +29,7 @@ export function MiniatureTree({
   const layout = computeThumbnailLayout(tree);
   const viewBox = expandRect(layout.bounds, Math.max(lineWidth, (MIN_VIEW_WIDTH - layout.bounds.width) / 2), lineWidth);
   return (
-    <Svg width={width} height={height} viewBox={formatViewBox(viewBox)} strokeWidth={lineWidth}>
+    <Svg aria-hidden width={width} height={height} viewBox={formatViewBox(viewBox)} strokeWidth={lineWidth}>
       <Path d={buildConnectorPath(layout)} fill="none" stroke={lineColor} />
       {layout.nodes.map((node) => (
         <Rect

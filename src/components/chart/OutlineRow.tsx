@@ -64,7 +64,7 @@ export function OutlineRow(props: OutlineRowProps): ReactElement {
       >
         <Avatar person={holder} size={34} />
         <View style={styles.fill}>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={3}>
             {title}
           </AppText>
           <AppText

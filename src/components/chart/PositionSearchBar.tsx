@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { PositionSearch } from '../../hooks/chart/usePositionSearch';
-import { useStyles } from '../../hooks/common/useAppTheme';
-import { outlineStyles } from '../../styles/chart/outline.styles';
 import { formatNumber } from '../../utils/text';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
@@ -15,23 +12,21 @@ export function PositionSearchBar({
   search: PositionSearch;
   autoFocus?: boolean;
 }): ReactElement {
-  const styles = useStyles(outlineStyles);
   return (
-    <View style={styles.searchBar}>
-      <View style={styles.fill}>
-        <SearchField
-          label="Name, title or department"
-          query={search.query}
-          onChange={search.setQuery}
-          autoFocus={autoFocus}
+    <SearchField
+      label="Name, title or department"
+      query={search.query}
+      onChange={search.setQuery}
+      autoFocus={autoFocus}
+      trailing={
+        <Chip
+          label={`Open ${formatNumber(search.openCount)}`}
+          accessibilityHint="Lists only open positions"
+          isSelected={search.isOpenOnly}
+          onPress={() => search.setIsOpenOnly(!search.isOpenOnly)}
         />
-      </View>
-      <Chip
-        label={`Open ${formatNumber(search.openCount)}`}
-        isSelected={search.isOpenOnly}
-        onPress={() => search.setIsOpenOnly(!search.isOpenOnly)}
-      />
-    </View>
+      }
+    />
   );
 }
 

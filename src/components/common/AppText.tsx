@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../config/colorTokens';
 import { useAppTheme } from '../../hooks/common/useAppTheme';
-import { TEXT_VARIANTS, type TextVariant } from '../../styles/typography';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../styles/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -15,6 +15,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   disabled?: boolean;
+  /** Tells screen readers what the chip does, if `label` relies on the text beside it. */
+  accessibilityHint?: string;
 }
 
 function getLabelColor(isSelected: boolean | undefined): ColorName {
@@ -22,12 +24,13 @@ function getLabelColor(isSelected: boolean | undefined): ColorName {
   return isSelected ? 'onAccent' : 'onSurfaceVariant';
 }
 
-export function Chip({ label, onPress, isSelected, icon, disabled }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, icon, disabled, accessibilityHint }: ChipProps): ReactElement {
   const styles = useStyles(buttonStyles);
   const color = getLabelColor(isSelected);
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       aria-selected={isSelected}
       disabled={disabled}
       onPress={() => onPress()}

@@ -14,7 +14,12 @@ export function DialogHost(): ReactElement | null {
   if (!request) return null;
   return (
     <Dialog visible onDismiss={request.onCancel} style={styles.dialog}>
-      <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.dialogContent}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={request.title}
+        bounces={false}
+        contentContainerStyle={styles.dialogContent}
+      >
         <AppText role="heading" variant="headline">
           {request.title}
         </AppText>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { emptyStateStyles } from '../../styles/common/emptyState.styles';
 import { TONE_COLORS, type Tone } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -16,20 +18,26 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills a screen or sheet that is empty, has no search results or has failed. */
-export function EmptyState({ graphic, tone = 'accent', title, message, children }: EmptyStateProps): ReactElement {
+function IconCircle({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles(emptyStateStyles);
   const { foreground, background } = TONE_COLORS[tone];
   return (
+    <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={44} color={foreground} />
+    </View>
+  );
+}
+
+/** Fills a screen or sheet that is empty, has no search results or has failed. */
+export function EmptyState({ graphic, tone = 'accent', title, message, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles(emptyStateStyles);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
+  const showsGraphic = !isKeyboardVisible && !isShortWindow;
+  return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {typeof graphic === 'string' ? (
-        <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
-          <Icon name={graphic} size={44} color={foreground} />
-        </View>
-      ) : (
-        graphic
-      )}
+      {showsGraphic && (typeof graphic === 'string' ? <IconCircle icon={graphic} tone={tone} /> : graphic)}
       <AppText role="heading" variant="headline" style={styles.text}>
         {title}
       </AppText>

@@ -9,7 +9,7 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   const styles = useStyles(emptyStateStyles);
   return (
     <View style={styles.container}>
-      <ActivityIndicator size={32} />
+      <ActivityIndicator aria-label="Loading" size={32} />
       <AppText color="onSurfaceMuted" style={styles.text}>
         {message}
       </AppText>

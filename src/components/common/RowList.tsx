@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/common/useAppTheme';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { rowStyles } from '../../styles/common/rows.styles';
 import { RowGroupItem, SectionHeading } from './RowGroup';
 
@@ -28,6 +29,7 @@ export function RowList<Item>({
   scrollResetKey,
 }: RowListProps<Item>): ReactElement {
   const styles = useStyles(rowStyles);
+  const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -56,6 +58,7 @@ export function RowList<Item>({
       renderItem={renderItem}
       ListHeaderComponent={header && <View style={[styles.listCell, styles.listHeader]}>{header}</View>}
       ListFooterComponent={<View style={[styles.listCell, styles.listFooter]}>{footer}</View>}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

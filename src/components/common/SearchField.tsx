@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { fieldStyles } from '../../styles/common/fields.styles';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -12,6 +13,8 @@ interface SearchFieldProps {
   onChange: (query: string) => void;
   autoFocus?: boolean;
   autoCapitalize?: 'none' | 'words';
+  /** A chip beside the field. */
+  trailing?: ReactElement;
 }
 
 export function SearchField({
@@ -20,31 +23,36 @@ export function SearchField({
   onChange,
   autoFocus,
   autoCapitalize = 'none',
+  trailing,
 }: SearchFieldProps): ReactElement {
   const { colors, isDark } = useAppTheme();
   const styles = useStyles(fieldStyles);
   return (
-    <View style={styles.search}>
-      <Icon name="magnify" size={22} color="onSurfaceMuted" />
-      <TextInput
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.onSurfaceMuted}
-        cursorColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        value={query}
-        onChangeText={onChange}
-        autoFocus={autoFocus}
-        autoCapitalize={autoCapitalize}
-        autoCorrect={false}
-        returnKeyType="search"
-        style={[styles.input, styles.searchInput]}
-      />
-      {query !== '' && (
-        <Touchable aria-label="Clear search" onPress={() => onChange('')} style={styles.clearButton}>
-          <Icon name="close-circle" size={18} color="onSurfaceMuted" />
-        </Touchable>
-      )}
+    <View style={styles.searchBar}>
+      <View style={styles.search}>
+        <Icon name="magnify" size={22} color="onSurfaceMuted" />
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.onSurfaceMuted}
+          cursorColor={colors.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          value={query}
+          onChangeText={onChange}
+          autoFocus={autoFocus}
+          autoCapitalize={autoCapitalize}
+          autoCorrect={false}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          returnKeyType="search"
+          style={[styles.input, styles.searchInput]}
+        />
+        {query !== '' && (
+          <Touchable aria-label="Clear search" onPress={() => onChange('')} style={styles.clearButton}>
+            <Icon name="close-circle" size={18} color="onSurfaceMuted" />
+          </Touchable>
+        )}
+      </View>
+      {trailing}
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function SelectableRow({ trailing, ...rowProps }: SelectableRowProps): Re
           {rowProps.isChecked ? (
             <Icon name={checkedIcon} size={24} />
           ) : (
-            <Icon name="circle-outline" size={24} color="connector" />
+            <Icon name="circle-outline" size={24} color="onSurfaceMuted" />
           )}
         </>
       }

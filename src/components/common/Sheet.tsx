@@ -4,21 +4,19 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useDismissSheet, useUnsavedChangesFlag } from '../../hooks/common/useSheets';
 import { useSwipeToDismiss } from '../../hooks/common/useSwipeToDismiss';
 import { sheetStyles } from '../../styles/common/sheet.styles';
-import { AccentGradient } from './AccentGradient';
-import { AppText } from './AppText';
+import { GUTTER } from '../../styles/metrics';
 import { Footer } from './Footer';
-import { Icon, type IconName } from './Icon';
-import { RoundButton } from './RoundButton';
+import { SheetTitleBar, type SheetTitleBarProps } from './SheetTitleBar';
 
 const MAX_HEIGHT_RATIO = 0.9;
+const SHORT_WINDOW_MAX_HEIGHT_RATIO = 0.98;
 
-interface SheetProps {
-  icon: IconName;
-  title: string;
-  subtitle?: string;
+interface SheetProps extends SheetTitleBarProps {
   /** Stays below the title, such as a search field. */
   headerContent?: ReactNode;
   /** Stays below the body and above the keyboard. */
@@ -34,7 +32,11 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   const { icon, title, subtitle, headerContent, footer, isFullHeight, hasUnsavedChanges = false, children } = props;
   const styles = useStyles(sheetStyles);
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard, a short window fits only the focused field and the footer.
+  const showsTitleBar = !(isShortWindow && isKeyboardVisible);
+  const maxHeight = useWindowDimensions().height * (isShortWindow ? SHORT_WINDOW_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO);
   const bottomInset = useBottomInset();
   const dismissSheet = useDismissSheet();
   const swipe = useSwipeToDismiss(dismissSheet);
@@ -51,23 +53,7 @@ export function Sheet(props: SheetProps): ReactElement {
         <GestureDetector gesture={swipe.gesture}>
           <View collapsable={false}>
             <View style={styles.handle} />
-            <View style={styles.headerBar}>
-              <View style={styles.icon}>
-                <AccentGradient />
-                <Icon name={icon} color="onAccent" />
-              </View>
-              <View style={styles.fill}>
-                <AppText role="heading" variant="title" numberOfLines={1}>
-                  {title}
-                </AppText>
-                {subtitle !== undefined && (
-                  <AppText variant="caption" color="onSurfaceMuted" numberOfLines={1}>
-                    {subtitle}
-                  </AppText>
-                )}
-              </View>
-              <RoundButton icon="close" label="Close" onPress={dismissSheet} />
-            </View>
+            {showsTitleBar && <SheetTitleBar icon={icon} title={title} subtitle={subtitle} />}
           </View>
         </GestureDetector>
         {!!headerContent && <View style={styles.headerContent}>{headerContent}</View>}
@@ -77,13 +63,13 @@ export function Sheet(props: SheetProps): ReactElement {
       ) : (
         <ScrollView
           style={styles.scroll}
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: GUTTER + bottomInset }]}
           keyboardShouldPersistTaps="handled"
         >
           {children}
         </ScrollView>
       )}
-      {footer ? <Footer>{footer}</Footer> : <View style={{ height: bottomInset }} />}
+      {!!footer && <Footer>{footer}</Footer>}
     </Animated.View>
   );
 }

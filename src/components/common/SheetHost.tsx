@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ interface SheetModalProps {
 
 /** Uses no native modal (`coverScreen={false}`), so sheets can stack and iOS can present the share sheet over them. */
 function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactElement {
-  const { colors, isDark } = useAppTheme();
+  const { isDark } = useAppTheme();
   const styles = useStyles(sheetStyles);
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -33,7 +33,14 @@ function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactEleme
       coverScreen={false}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={hasOpened ? dismissSheet : undefined}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={isDark ? 0.65 : 0.4}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -43,7 +50,6 @@ function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactEleme
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
       useNativeDriver
       onModalShow={() => setHasOpened(true)}
-      onBackdropPress={hasOpened ? dismissSheet : undefined}
       onBackButtonPress={dismissSheet}
       onModalHide={onHidden}
       style={styles.modal}

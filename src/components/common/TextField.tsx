@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { fieldStyles } from '../../styles/common/fields.styles';
+import { MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -35,6 +36,7 @@ export function TextField({ label, error, ref, ...inputProps }: TextFieldProps):
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceMuted}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           ref={inputRef}
           onFocus={() => setIsFocused(true)}

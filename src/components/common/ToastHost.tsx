@@ -8,7 +8,7 @@ import { feedbackStyles } from '../../styles/common/feedback.styles';
 import { Banner } from './Banner';
 
 /** Clears the tab bar's create button and the chart toolbar. */
-const BOTTOM_OFFSET = 92;
+const BOTTOM_OFFSET = 84;
 const TOP_OFFSET = 8;
 
 const ICONS = { accent: 'check-circle-outline', warning: 'alert-outline', danger: 'alert-circle-outline' } as const;

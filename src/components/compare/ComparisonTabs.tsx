@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Comparison } from '../../domain/compare/compareOrganizations';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useApplyDraft } from '../../hooks/compare/useApplyDraft';
@@ -24,7 +23,6 @@ const MIN_HEIGHT_FOR_PINNED_FIGURES = 660;
 
 export function ComparisonTabs({ comparison, canApply }: { comparison: Comparison; canApply: boolean }): ReactElement {
   const styles = useStyles(compareStyles);
-  const insets = useSafeAreaInsets();
   const view = useComparisonView(comparison);
   const { isApplying, applyWithConfirmation } = useApplyDraft(comparison);
   const hasPinnedFigures = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FIGURES;
@@ -39,7 +37,7 @@ export function ComparisonTabs({ comparison, canApply }: { comparison: Compariso
       </View>
       <View style={styles.fill}>
         {/* The list stays mounted below a chart, so that it keeps its scroll offset. */}
-        <View aria-hidden={isChartTab} style={[styles.fill, !canApply && { paddingBottom: insets.bottom }]}>
+        <View aria-hidden={isChartTab} style={styles.fill}>
           <ChangeList comparison={comparison} header={!hasPinnedFigures && figures} onSelect={view.showChange} />
           {canApply && (
             <Footer>

@@ -26,7 +26,7 @@ export function PersonEffectsSheet({ organizationId, baselineId }: PersonEffects
           getKey={({ person }) => person.id}
           getHeading={({ kind }) => formatEffectHeading(comparison, kind)}
           renderRow={(effect) => (
-            <Row {...describePersonEffect(comparison, effect)} leading={<Avatar person={effect.person} size={34} />} />
+            <Row {...describePersonEffect(comparison, effect)} leading={<Avatar person={effect.person} />} />
           )}
         />
       ) : (

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ContactCandidate } from '../../domain/contacts/contactCandidates';
 import { getIndexLetter } from '../../domain/people/indexLetter';
-import { useStyles } from '../../hooks/common/useAppTheme';
 import { useContactSelection } from '../../hooks/contacts/useContactSelection';
-import { contactsStyles } from '../../styles/contacts/contacts.styles';
 import { formatCount, formatNumber } from '../../utils/text';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -29,22 +26,23 @@ function formatSubtitle(contactCount: number, importedCount: number): string {
 }
 
 export function ContactPicker({ title, candidates, isLimited, onChooseMore }: ContactPickerProps): ReactElement {
-  const styles = useStyles(contactsStyles);
   const selection = useContactSelection(candidates);
   const { query, setQuery, matches, importedIds, selectedIds, selectedCount } = selection;
 
   const header = (
     <ScreenHeader title={title} subtitle={formatSubtitle(candidates.length, importedIds.size)}>
-      <View style={styles.searchBar}>
-        <View style={styles.searchField}>
-          <SearchField label="Search contacts" query={query} onChange={setQuery} />
-        </View>
-        <Chip
-          label={selection.areMatchesSelected ? 'Clear all' : 'Select all'}
-          disabled={!selection.hasSelectableMatches}
-          onPress={selection.toggleMatches}
-        />
-      </View>
+      <SearchField
+        label="Search contacts"
+        query={query}
+        onChange={setQuery}
+        trailing={
+          <Chip
+            label={selection.areMatchesSelected ? 'Clear all' : 'Select all'}
+            disabled={!selection.hasSelectableMatches}
+            onPress={selection.toggleMatches}
+          />
+        }
+      />
     </ScreenHeader>
   );
   const importButton = (
@@ -68,7 +66,8 @@ export function ContactPicker({ title, candidates, isLimited, onChooseMore }: Co
     <Screen header={header} footer={importButton}>
       {matches.length === 0 ? (
         <EmptyState
-          graphic="account-search-outline"
+          graphic="magnify"
+          tone="neutral"
           title="No contacts found"
           message="Try another name, email or number."
         >

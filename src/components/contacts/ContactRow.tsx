@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ContactCandidate } from '../../domain/contacts/contactCandidates';
-import { formatPersonName } from '../../domain/records/personName';
-import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
 import { SelectableRow } from '../common/SelectableRow';
 import { Tag } from '../common/Tag';
+import { getPersonRowProps } from '../people/personRowProps';
 
 interface ContactRowProps {
   candidate: ContactCandidate;
@@ -14,12 +13,7 @@ interface ContactRowProps {
 }
 
 export function ContactRow({ candidate, isImported, isSelected, onToggle }: ContactRowProps): ReactElement {
-  const rowProps = {
-    leading: <Avatar person={candidate} />,
-    label: formatPersonName(candidate),
-    detail: candidate.email ?? candidate.phone ?? undefined,
-    maxLines: 1,
-  };
+  const rowProps = { ...getPersonRowProps(candidate), detail: candidate.email ?? candidate.phone ?? undefined };
   if (isImported) return <Row {...rowProps} trailing={<Tag label="Imported" tone="neutral" icon="check" />} />;
   return <SelectableRow {...rowProps} role="checkbox" isChecked={isSelected} onPress={onToggle} />;
 }

@@ -14,7 +14,6 @@ export function PersonPositionRow({ position, organization }: PersonPosition): R
       tone={kind.tone}
       label={position.title}
       detail={organization.name}
-      maxLines={2}
       trailing={organization.kind !== 'standard' && <Tag label={kind.label} tone={kind.tone} />}
       hasChevron
       accessibilityLabel={`${position.title}, ${organization.name}, ${kind.label}`}

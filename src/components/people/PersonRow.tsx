@@ -3,9 +3,9 @@ import { formatPersonName } from '../../domain/records/personName';
 import type { Person } from '../../domain/records/schemas';
 import { useStackNavigation } from '../../hooks/common/useStackNavigation';
 import { formatCount } from '../../utils/text';
-import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
+import { getPersonRowProps } from './personRowProps';
 
 interface PersonRowProps {
   person: Person;
@@ -18,10 +18,8 @@ export function PersonRow({ person, positionCount }: PersonRowProps): ReactEleme
   const countLabel = positionCount === 0 ? 'No position' : formatCount(positionCount, 'position');
   return (
     <Row
-      leading={<Avatar person={person} />}
-      label={name}
+      {...getPersonRowProps(person)}
       detail={person.jobNote}
-      maxLines={1}
       trailing={<Tag label={countLabel} tone={positionCount === 0 ? 'neutral' : 'accent'} />}
       accessibilityLabel={[name, person.jobNote, countLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Person', { personId: person.id })}

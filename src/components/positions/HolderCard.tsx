@@ -19,7 +19,7 @@ export function HolderCard({ holder, detail, onAssign, onUnassign }: HolderCardP
     <View style={styles.holderCard}>
       <View style={styles.holder}>
         <Avatar person={holder} />
-        <View style={styles.fill}>
+        <View style={styles.holderText}>
           <AppText variant="label" color={holder ? 'onSurface' : 'warning'} numberOfLines={3}>
             {formatHolderName(holder)}
           </AppText>
@@ -28,8 +28,12 @@ export function HolderCard({ holder, detail, onAssign, onUnassign }: HolderCardP
           </AppText>
         </View>
       </View>
-      <View style={styles.buttons}>
-        <Chip label={holder ? 'Change' : 'Assign person'} onPress={onAssign} />
+      <View style={[styles.buttons, styles.holderButtons]}>
+        <Chip
+          label={holder ? 'Change' : 'Assign person'}
+          accessibilityHint="Chooses who holds this position"
+          onPress={onAssign}
+        />
         {holder && <Chip label="Unassign" onPress={onUnassign} />}
       </View>
     </View>

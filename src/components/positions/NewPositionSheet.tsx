@@ -14,15 +14,16 @@ interface NewPositionSheetProps extends NewPositionTarget {
 }
 
 interface NewPositionFormProps extends NewPositionSheetProps {
-  subtitle: string | undefined;
+  lastSavedTitle: string | undefined;
   onAddAnother: (savedFields: PositionFields) => void;
 }
 
-function NewPositionForm({ chart, subtitle, onAddAnother, ...target }: NewPositionFormProps): ReactElement {
-  const { form, savePosition } = useNewPosition(target);
+function NewPositionForm({ chart, lastSavedTitle, onAddAnother, ...target }: NewPositionFormProps): ReactElement {
+  const { form, manager, savePosition } = useNewPosition(target);
   const pendingHolder = usePendingHolder(undefined, form.assignment);
   const closeSheet = useCloseSheet();
   const isInsertion = target.subordinateId !== undefined;
+  const placementText = manager ? `Reporting to ${manager.title}` : 'At the top of the chart';
 
   function saveAndReveal(onSaved: (fields: PositionFields) => void): void {
     savePosition((positionId, fields) => {
@@ -35,7 +36,7 @@ function NewPositionForm({ chart, subtitle, onAddAnother, ...target }: NewPositi
     <Sheet
       icon="plus"
       title={isInsertion ? 'New manager' : 'New position'}
-      subtitle={subtitle}
+      subtitle={lastSavedTitle === undefined ? placementText : `${lastSavedTitle} added`}
       hasUnsavedChanges={form.isDirty}
       footer={
         <ButtonRow weights={[2, 1]}>
@@ -66,7 +67,7 @@ export function NewPositionSheet(props: NewPositionSheetProps): ReactElement {
       {...props}
       key={savedPositions.length}
       parentId={lastSaved ? lastSaved.parentId : props.parentId}
-      subtitle={lastSaved && `${lastSaved.title} added`}
+      lastSavedTitle={lastSaved?.title}
       onAddAnother={(fields) => setSavedPositions([...savedPositions, fields])}
     />
   );

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Candidate, Membership } from '../../domain/chart/candidates';
-import { formatPersonName } from '../../domain/records/personName';
 import { usePersonPicker, type PersonPickerOptions } from '../../hooks/positions/usePersonPicker';
-import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
 import { Row } from '../common/Row';
-import { RowGroup } from '../common/RowGroup';
 import { RowList } from '../common/RowList';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
+import { NewPersonRow } from '../people/NewPersonRow';
+import { getPersonRowProps } from '../people/personRowProps';
 
 const DRAFT_HEADINGS: Record<Membership, string> = {
   removed: 'Left without a position',
@@ -22,13 +21,8 @@ function describeCandidate({ person, heldPositions }: Candidate): string {
 }
 
 export function PersonPickerSheet(options: PersonPickerOptions): ReactElement {
-  const { query, setQuery, isDraft, candidates, canCreatePerson, selectCandidate, selectNewPerson } =
-    usePersonPicker(options);
-  const newPersonRow = (
-    <RowGroup>
-      <Row icon="account-plus-outline" label={`Add ${query.trim()}`} detail="New person" onPress={selectNewPerson} />
-    </RowGroup>
-  );
+  const { query, setQuery, isDraft, candidates, selectCandidate, selectNewPerson } = usePersonPicker(options);
+  const hasQuery = query.trim() !== '';
 
   return (
     <Sheet
@@ -46,7 +40,7 @@ export function PersonPickerSheet(options: PersonPickerOptions): ReactElement {
         />
       }
     >
-      {candidates.length === 0 && !canCreatePerson ? (
+      {candidates.length === 0 && !hasQuery ? (
         <EmptyState
           graphic="account-plus-outline"
           title="Who holds this position?"
@@ -60,14 +54,12 @@ export function PersonPickerSheet(options: PersonPickerOptions): ReactElement {
           getHeading={isDraft ? ({ membership }) => DRAFT_HEADINGS[membership] : undefined}
           renderRow={(candidate) => (
             <Row
-              leading={<Avatar person={candidate.person} size={34} />}
-              label={formatPersonName(candidate.person)}
+              {...getPersonRowProps(candidate.person)}
               detail={describeCandidate(candidate)}
-              maxLines={2}
               onPress={() => selectCandidate(candidate)}
             />
           )}
-          footer={canCreatePerson ? newPersonRow : undefined}
+          footer={hasQuery ? <NewPersonRow query={query} onPress={selectNewPerson} /> : undefined}
         />
       )}
     </Sheet>

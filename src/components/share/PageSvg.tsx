@@ -48,7 +48,7 @@ function renderShape(shape: Shape, index: number): ReactElement {
 /** Draws `page`, whose paper measures `size` in points, scaled to fill its parent. */
 export const PageSvg = memo(function PageSvg({ page, size }: { page: PageDrawing; size: Size }): ReactElement {
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
+    <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
       {page.map(renderShape)}
     </Svg>
   );

@@ -28,7 +28,8 @@ export function SyncSection(): ReactElement {
   const error = lastError && SYNC_ERROR_DISPLAY[lastError];
 
   function renderControl(): ReactElement {
-    if (actions.isChangingConnection || status === 'syncing') return <ActivityIndicator size={18} />;
+    if (actions.isChangingConnection || status === 'syncing')
+      return <ActivityIndicator aria-label="Waiting for Dropbox" size={18} />;
     if (connected) return <Chip label="Sync now" onPress={actions.syncNow} />;
     return <Chip label="Connect" onPress={actions.connect} />;
   }

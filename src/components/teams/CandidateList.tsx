@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
-import { MAX_LENGTH } from '../../config/limits';
 import { listHeldPositions } from '../../domain/editing/assignment';
-import { formatPersonName } from '../../domain/records/personName';
-import { parseNewName, type TeamCandidate } from '../../domain/teams/teamCandidates';
+import type { TeamCandidate } from '../../domain/teams/teamCandidates';
 import { useDataset } from '../../hooks/common/useDataset';
 import type { TeamSelection } from '../../hooks/teams/useTeamSelection';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
-import { Row } from '../common/Row';
-import { RowGroup } from '../common/RowGroup';
 import { RowList } from '../common/RowList';
 import { SelectableRow } from '../common/SelectableRow';
 import { Tag } from '../common/Tag';
+import { NewPersonRow } from '../people/NewPersonRow';
+import { getPersonRowProps } from '../people/personRowProps';
 
 const EMPTY_TEXT = {
   lead: { title: 'Who leads this team?', message: 'Type their name above. They also join your people list.' },
@@ -35,37 +31,19 @@ export function CandidateList({ organizationId, selection, mode, leadRow }: Cand
   const hasQuery = query.trim() !== '';
   const chooseCandidate = mode === 'lead' ? selection.setLead : selection.toggleMember;
 
-  // The row for a new person follows the matches, so that an existing person is seen before a duplicate is created.
   function renderFooter(): ReactElement | undefined {
-    if (!hasQuery)
-      return matches.length === 0 ? <EmptyState graphic="account-plus-outline" {...EMPTY_TEXT[mode]} /> : undefined;
-    const newName = parseNewName(query);
-    if (!newName) {
-      const message = `A first or last name can have up to ${MAX_LENGTH.personName} characters.`;
-      return <Banner tone="warning" icon="alert-outline" message={message} />;
-    }
-    return (
-      <RowGroup>
-        <Row
-          icon="account-plus-outline"
-          label={`Add ${formatPersonName(newName)}`}
-          detail="New person"
-          maxLines={2}
-          onPress={() => chooseCandidate(selection.createCandidate(newName))}
-        />
-      </RowGroup>
-    );
+    if (hasQuery)
+      return <NewPersonRow query={query} onPress={(name) => chooseCandidate(selection.createCandidate(name))} />;
+    return matches.length === 0 ? <EmptyState graphic="account-plus-outline" {...EMPTY_TEXT[mode]} /> : undefined;
   }
 
   function renderRow(candidate: TeamCandidate): ReactElement {
     const heldTitles = listHeldPositions(dataset, candidate.id, organizationId).map(({ title }) => title);
     return (
       <SelectableRow
+        {...getPersonRowProps(candidate)}
         role={mode === 'lead' ? 'radio' : 'checkbox'}
-        leading={<Avatar person={candidate} />}
-        label={formatPersonName(candidate)}
         detail={heldTitles.length > 0 ? `Holds ${heldTitles.join(', ')}` : candidate.jobNote}
-        maxLines={1}
         trailing={candidate.isNew && <Tag label="New" tone="info" />}
         isChecked={mode === 'members' && memberIds.has(candidate.id)}
         onPress={() => chooseCandidate(candidate)}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { formatPersonName } from '../../domain/records/personName';
 import type { Person } from '../../domain/records/schemas';
 import { useOpenSheet } from '../../hooks/common/useSheets';
-import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
 import { PersonFormSheet } from '../people/PersonFormSheet';
+import { getPersonRowProps } from '../people/personRowProps';
 
 /** Shows the email of `person`, or opens the form to add one. */
 export function RecipientRow({ person }: { person: Person }): ReactElement {
   const openSheet = useOpenSheet();
-  const rowProps = { leading: <Avatar person={person} />, label: formatPersonName(person), maxLines: 1 };
+  const rowProps = getPersonRowProps(person);
   if (person.email !== null) return <Row {...rowProps} detail={person.email} />;
   return (
     <Row

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { formatPersonName } from '../../domain/records/personName';
 import { LEAD_TITLE } from '../../domain/teams/addTeamMembers';
 import { useOrganizationData } from '../../hooks/common/useDataset';
 import { useCloseSheetWhen, useDismissSheet } from '../../hooks/common/useSheets';
 import { useTeamSelection } from '../../hooks/teams/useTeamSelection';
 import { formatNumber } from '../../utils/text';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { Sheet } from '../common/Sheet';
+import { getPersonRowProps } from '../people/personRowProps';
 import { CandidateList } from './CandidateList';
 import { CandidateSearchField } from './CandidateSearchField';
 
@@ -50,11 +49,15 @@ export function TeamSetupSheet({ organizationId }: { organizationId: string }): 
           leadRow={
             <RowGroup>
               <Row
-                leading={<Avatar person={lead} />}
-                label={formatPersonName(lead)}
+                {...getPersonRowProps(lead)}
                 detail={LEAD_TITLE}
-                maxLines={1}
-                trailing={<Chip label="Change" onPress={() => selection.setLead(null)} />}
+                trailing={
+                  <Chip
+                    label="Change"
+                    accessibilityHint="Chooses another lead"
+                    onPress={() => selection.setLead(null)}
+                  />
+                }
               />
             </RowGroup>
           }

@@ -1,18 +1,8 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-function subscribeToKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** Returns the bottom safe-area inset, or 0 while the keyboard covers that area. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  return isKeyboardVisible ? 0 : bottom;
+  return useIsKeyboardVisible() ? 0 : bottom;
 }

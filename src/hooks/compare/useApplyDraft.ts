@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type NavigationState, type StackActionType } from '@react-navigation/native';
 import { applyDraft } from '../../domain/compare/applyDraft';
 import type { Comparison } from '../../domain/compare/compareOrganizations';
 import { formatApplyConfirmation } from '../../domain/compare/comparisonSummary';
@@ -14,6 +14,15 @@ interface ApplyDraftAction {
   isApplying: boolean;
   /** Asks for confirmation, applies the draft and opens the source's chart, where the edit can be undone. */
   applyWithConfirmation: () => Promise<void>;
+}
+
+/** Pops back to the chart of `organizationId` if it is on the stack. Otherwise that chart replaces the current screen. */
+function createShowChartAction({ routes, index }: NavigationState, organizationId: string): StackActionType {
+  const chartIndex = routes.findLastIndex(
+    ({ name, params = {} }) =>
+      name === 'Chart' && 'organizationId' in params && params.organizationId === organizationId,
+  );
+  return chartIndex === -1 ? StackActions.replace('Chart', { organizationId }) : StackActions.pop(index - chartIndex);
 }
 
 export function useApplyDraft(comparison: Comparison): ApplyDraftAction {
@@ -43,7 +52,7 @@ export function useApplyDraft(comparison: Comparison): ApplyDraftAction {
     }
     const result = await applyEdit(applyDraft, { draftId: draft.id, sourceId: source.id }, source.id);
     if (!result.ok) return;
-    navigation.dispatch(StackActions.replace('Chart', { organizationId: source.id }));
+    navigation.dispatch((state) => createShowChartAction(state, source.id));
     showUndoToast(`Draft applied to ${source.name}`, source.id);
   }
 

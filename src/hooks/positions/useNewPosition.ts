@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { createPosition, type PositionFields } from '../../domain/editing/positionEdits';
 import { matchDepartmentColors } from '../../domain/formatting/departmentLegend';
 import { DEFAULT_POSITION_STYLE } from '../../domain/records/defaults';
 import { listChildren, type PositionTree } from '../../domain/records/positionTree';
 import { hasSameContent } from '../../domain/records/recordContent';
+import type { Position } from '../../domain/records/schemas';
 import { useOrganizationData } from '../common/useDataset';
 import { useEdits } from '../common/useEdits';
 import { useCloseSheetWhen } from '../common/useSheets';
@@ -18,6 +20,8 @@ export interface NewPositionTarget {
 
 interface NewPosition {
   form: PositionForm;
+  /** The position that the form's "Reports to" field holds. */
+  manager: Position | undefined;
   /** Creates the position and, if that succeeds, calls `onCreated`. */
   savePosition: (onCreated: (positionId: string, fields: PositionFields) => void) => void;
 }
@@ -37,10 +41,12 @@ export function useNewPosition(target: NewPositionTarget): NewPosition {
   const { applyEdit } = useEdits();
   const [initialFields] = useState(() => getInitialFields(tree, target));
   const form = usePositionForm(initialFields);
+  const parentId = useWatch({ control: form.control, name: 'parentId' });
   useCloseSheetWhen(!organization);
 
   return {
     form,
+    manager: parentId === null ? undefined : tree.positions.get(parentId),
     savePosition: (onCreated) =>
       form.submitForm(async (fields) => {
         const isStyleChosen = !hasSameContent(fields.style, initialFields.style);

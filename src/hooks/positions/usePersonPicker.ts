@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { listCandidates, type Candidate } from '../../domain/chart/candidates';
-import { isValidPersonName, type Assignment, type TransferMode } from '../../domain/editing/assignment';
-import { formatPersonName, splitFullName } from '../../domain/records/personName';
+import type { Assignment, TransferMode } from '../../domain/editing/assignment';
+import { formatPersonName, type PersonName } from '../../domain/records/personName';
 import { getHolder } from '../../domain/records/resolveDataset';
 import type { Position } from '../../domain/records/schemas';
 import { formatCount } from '../../utils/text';
@@ -21,9 +21,8 @@ interface PersonPicker {
   setQuery: (query: string) => void;
   isDraft: boolean;
   candidates: readonly Candidate[];
-  canCreatePerson: boolean;
   selectCandidate: (candidate: Candidate) => void;
-  selectNewPerson: () => void;
+  selectNewPerson: (name: PersonName) => void;
 }
 
 export function usePersonPicker({ organizationId, position, onSelect }: PersonPickerOptions): PersonPicker {
@@ -36,7 +35,6 @@ export function usePersonPicker({ organizationId, position, onSelect }: PersonPi
     () => listCandidates(resolved, organizationId, deferredQuery),
     [resolved, organizationId, deferredQuery],
   );
-  const typedName = splitFullName(query);
   const organization = resolved.organizations.get(organizationId);
   useCloseSheetWhen(!organization);
 
@@ -67,12 +65,11 @@ export function usePersonPicker({ organizationId, position, onSelect }: PersonPi
     setQuery,
     isDraft: organization?.kind === 'draft',
     candidates,
-    canCreatePerson: isValidPersonName(typedName),
     async selectCandidate(candidate) {
       const transferMode = await chooseTransferMode(candidate);
       if (transferMode !== null)
         finishSelection({ type: 'existingPerson', personId: candidate.person.id, transferMode });
     },
-    selectNewPerson: () => finishSelection({ type: 'newPerson', name: typedName }),
+    selectNewPerson: (name) => finishSelection({ type: 'newPerson', name }),
   };
 }

@@ -31,7 +31,8 @@ export const chartCardStyles = defineStyles(({ colors }) => ({
     top: -CARD_AVATAR_SIZE / 2,
     width: CHART_METRICS.cardWidth + CHART_METRICS.siblingGap,
   },
-  title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 17, textAlign: 'center', maxWidth: '100%' },
+  title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 16, textAlign: 'center', maxWidth: '100%' },
+  longTitle: { fontSize: 12, lineHeight: 14.5 },
   holder: {
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 13,

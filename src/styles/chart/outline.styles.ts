@@ -4,7 +4,6 @@ import { defineStyles } from '../theme';
 export const outlineStyles = defineStyles(({ colors }) => ({
   searchArea: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.outline },
   searchColumn: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10 },
-  searchBar: { ...ROW, gap: 8 },
   fill: { flex: 1 },
   row: {
     ...ROW,

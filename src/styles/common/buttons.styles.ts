@@ -39,6 +39,6 @@ export const buttonStyles = defineStyles(({ colors }) => ({
   },
   createShadow: { ...createFloatingShadow(colors), borderRadius: RADIUS.pill },
   create: { ...CENTERED, width: 56, height: 56, borderRadius: RADIUS.pill, overflow: 'hidden' },
-  chip: { ...ROW, ...createSurfaceStyle(colors, RADIUS.pill), gap: 4, minHeight: 34, paddingHorizontal: 14 },
+  chip: { ...ROW, ...createSurfaceStyle(colors, RADIUS.pill), gap: 4, minHeight: 34, paddingHorizontal: 12 },
   chipSelected: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -27,7 +27,15 @@ export const fieldStyles = defineStyles(({ colors }) => ({
   error: { marginTop: 4, paddingHorizontal: 4 },
   select: { ...ROW, gap: 8 },
   selectText: { flex: 1, gap: 1 },
-  search: { ...ROW, ...createSurfaceStyle(colors), gap: 8, paddingLeft: 12, backgroundColor: colors.pageBackground },
+  searchBar: { ...ROW, gap: 8 },
+  search: {
+    ...ROW,
+    ...createSurfaceStyle(colors),
+    flex: 1,
+    gap: 8,
+    paddingLeft: 12,
+    backgroundColor: colors.pageBackground,
+  },
   searchInput: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
   clearButton: { ...CENTERED, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   // TalkBack skips a view whose opacity is exactly 0.

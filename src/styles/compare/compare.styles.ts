@@ -6,8 +6,14 @@ const STEPPER_HEIGHT = 70;
 
 export const compareStyles = defineStyles(({ colors }) => ({
   fill: { flex: 1 },
-  controls: { ...CONTENT_COLUMN, gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
-  chartPane: { position: 'absolute', inset: 0, paddingTop: 6, backgroundColor: colors.pageBackground },
+  controls: { ...CONTENT_COLUMN, gap: 12, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
+  chartPane: {
+    position: 'absolute',
+    inset: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.pageBackground,
+  },
   stepper: { ...ROW, gap: 8, minHeight: STEPPER_HEIGHT, marginVertical: -6 },
   centeredText: { textAlign: 'center' },
   shareProgress: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },

@@ -2,10 +2,20 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../../hooks/common/useSetting';
 import { Banner } from '../common/Banner';
 
-/** Teaches long-press drag until the user dismisses it. */
-export function DragHint(): ReactElement | null {
+/** Teaches how to add a subordinate and then long-press drag, until the user dismisses the drag hint. */
+export function FirstUseHint({ positionCount }: { positionCount: number }): ReactElement | null {
   const [isDismissed, setIsDismissed] = useSetting('isDragHintDismissed');
   if (isDismissed) return null;
+  if (positionCount === 1) {
+    return (
+      <Banner
+        isFlush
+        tone="info"
+        icon="gesture-tap"
+        message="Tap the card to edit it or to add the positions that report to it."
+      />
+    );
+  }
   return (
     <Banner
       isFlush
