@@ -72,11 +72,16 @@ test('refuses to choose among several organizations', async () => {
   await expect(convertFiles([file], { ...OPTIONS, format: 'csv' })).rejects.toThrow('one of ["Acme","Beta"]');
 });
 
-test('the command prints the export to stdout and the rows to check to stderr', () => {
-  const { status, stdout, stderr } = runCommand('dev/sample-data/staff-list.csv', '--to', 'json');
+test('the command prints the export to stdout', () => {
+  const { status, stdout } = runCommand('dev/sample-data/staff-list.csv', '--to', 'json');
 
   expect(status).toBe(0);
   expect(JSON.parse(stdout).positions).toHaveLength(8);
+});
+
+test('the command prints the rows to check to stderr', () => {
+  const { stderr } = runCommand('dev/sample-data/staff-list.csv', '--to', 'json');
+
   expect(stderr).toContain('staff-list.csv: Row 9: manager not found');
 });
 

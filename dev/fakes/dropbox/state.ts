@@ -4,7 +4,7 @@ export interface FileVersion {
   modifiedAt: number;
 }
 
-export interface StoredFile {
+interface StoredFile {
   /** Newest first. */
   versions: FileVersion[];
   isDeleted: boolean;

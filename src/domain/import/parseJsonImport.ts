@@ -3,7 +3,7 @@ import { indexById } from '../../utils/collections';
 import { parseDocumentRecords } from '../records/document';
 import { resolveParentIds } from '../records/resolveParentIds';
 import {
-  hasName,
+  hasNameUnlessDeleted,
   MISSING_NAME_ISSUE,
   organizationSchema,
   personFieldsSchema,
@@ -15,7 +15,7 @@ import type { ImportError, ImportResult } from './importErrors';
 const importedPositionSchema = positionSchema.partial({ notes: true });
 const importedPersonSchema = personFieldsSchema
   .partial({ jobNote: true, contactId: true })
-  .refine((person) => person.deleted || hasName(person), MISSING_NAME_ISSUE);
+  .refine(hasNameUnlessDeleted, MISSING_NAME_ISSUE);
 
 const importedRecordsSchema = z.object({
   organizations: z.array(organizationSchema).readonly(),

@@ -17,7 +17,7 @@ export interface ChartDocumentOptions {
   isCompact?: boolean;
 }
 
-export interface ChartDocument extends PrintDocument {
+interface ChartDocument extends PrintDocument {
   isCompact: boolean;
 }
 

@@ -9,7 +9,7 @@ export interface RectShape extends Rect {
   stroke?: Stroke;
 }
 
-export interface PathShape {
+interface PathShape {
   type: 'path';
   /** SVG path data. */
   data: string;

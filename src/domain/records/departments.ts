@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '../../utils/memoize';
 import type { PositionTree } from './positionTree';
 import type { Position } from './schemas';
 
-export interface DepartmentGroup {
+interface DepartmentGroup {
   /** Empty for the positions without a department. */
   department: string;
   positions: readonly Position[];

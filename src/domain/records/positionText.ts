@@ -13,15 +13,8 @@ export function formatPositionWithHolder(position: Position, people: PeopleById)
   return `${position.title} · ${formatHolderName(getHolder(people, position))}`;
 }
 
-function countOpenPositions(positions: Iterable<Position>): number {
-  let openCount = 0;
-  for (const { personId } of positions) {
-    if (personId === null) openCount += 1;
-  }
-  return openCount;
-}
-
 /** Returns `48 positions · 5 open`. */
 export function formatPositionCounts({ positions }: PositionTree): string {
-  return `${formatCount(positions.size, 'position')} · ${formatNumber(countOpenPositions(positions.values()))} open`;
+  const openCount = [...positions.values()].filter(({ personId }) => personId === null).length;
+  return `${formatCount(positions.size, 'position')} · ${formatNumber(openCount)} open`;
 }

@@ -1,7 +1,7 @@
 import { formatCount } from '../../utils/text';
 import { COLLECTION_NAMES, type CollectionName } from './dataset';
 
-export type RecordCounts = Readonly<Record<CollectionName, number>>;
+type RecordCounts = Readonly<Record<CollectionName, number>>;
 
 const SINGULAR_NOUNS: Record<CollectionName, string> = {
   organizations: 'organization',

@@ -21,7 +21,7 @@ export const hexColorSchema = z
   .regex(/^#[0-9a-f]{6}$/i, 'Enter a color such as #2b8a3e.')
   .toLowerCase();
 
-export const emailSchema = z.string().trim().refine(isValidEmail, 'Enter an email such as name@example.com.');
+const emailSchema = z.string().trim().refine(isValidEmail, 'Enter an email such as name@example.com.');
 
 export const organizationKindSchema = z.enum(['standard', 'temporary', 'draft']);
 
@@ -77,10 +77,11 @@ export function hasName(person: { firstName: string; lastName: string }): boolea
 
 export const MISSING_NAME_ISSUE = { path: ['firstName'], message: 'Enter a name.' };
 
-export const personSchema = personFieldsSchema.refine(
-  (person) => person.deleted || hasName(person),
-  MISSING_NAME_ISSUE,
-);
+export function hasNameUnlessDeleted(person: { firstName: string; lastName: string; deleted: boolean }): boolean {
+  return person.deleted || hasName(person);
+}
+
+export const personSchema = personFieldsSchema.refine(hasNameUnlessDeleted, MISSING_NAME_ISSUE);
 
 export type OrganizationKind = z.infer<typeof organizationKindSchema>;
 export type Organization = Readonly<z.infer<typeof organizationSchema>>;

@@ -11,7 +11,7 @@ export type SyncErrorCode =
   | 'newerSchemaVersion'
   | 'localFailure';
 
-export type SyncStatus = 'idle' | 'syncing' | 'error' | 'conflict';
+type SyncStatus = 'idle' | 'syncing' | 'error' | 'conflict';
 
 export interface SyncState {
   connected: boolean;

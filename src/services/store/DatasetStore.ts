@@ -9,7 +9,7 @@ import type { SqlConnection } from '../storage/SqlConnection';
 import type { SystemServices } from '../SystemServices';
 import { EMPTY_HISTORY, recordEdit, recordReversal, type EditHistory, type HistoryDirection } from './editHistory';
 
-export interface DatasetState {
+interface DatasetState {
   dataset: Dataset;
   /** Undo histories by key. A chart's key is its organization id. */
   histories: ReadonlyMap<string, EditHistory>;
@@ -18,7 +18,7 @@ export interface DatasetState {
 }
 
 /** Computes a merge, import or restore. Writes through `connection` join the same transaction. */
-export type BulkChange = (dataset: Dataset, context: EditContext, connection: SqlConnection) => Promise<ChangeSet>;
+type BulkChange = (dataset: Dataset, context: EditContext, connection: SqlConnection) => Promise<ChangeSet>;
 
 /** Holds the dataset in memory. A change is computed in the write queue and published only after its commit. */
 export class DatasetStore {

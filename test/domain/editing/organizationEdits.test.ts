@@ -15,10 +15,15 @@ test('a draft has the structure of its source', () => {
   expect(formatOutline(copy.dataset, copy.draftId)).toEqual(formatOutline(dataset));
 });
 
-test('a draft and its positions refer to their sources', () => {
+test('a draft refers to its source', () => {
   const copy = runEdit(dataset, copyAsDraft, input);
 
   expect(copy.dataset.organizations.get(copy.draftId)).toMatchObject({ kind: 'draft', sourceOrgId: ORGANIZATION_ID });
+});
+
+test('the positions of a draft refer to their source positions', () => {
+  const copy = runEdit(dataset, copyAsDraft, input);
+
   expect(
     listSubtree(resolveTree(copy.dataset, copy.draftId), null).map(({ sourcePositionId }) => sourcePositionId),
   ).toEqual([director.id, manager.id, engineer.id, accountant.id]);

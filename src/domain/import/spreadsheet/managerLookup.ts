@@ -48,7 +48,7 @@ export function createIdLookup(rows: readonly SpreadsheetRow[], idColumn: number
   return (reference) => findExactId(reference) ?? findNormalizedId(normalizeId(reference));
 }
 
-/** Looks rows up by email, then by name, then by title. */
+/** Looks rows up by email, by name, by name without a remark such as `(On Leave)`, and last by title. */
 export function createTextLookup(rows: readonly SpreadsheetRow[], mapping: ColumnMapping): RowLookup {
   const findEmail = createLazyIndex(rows, (row) => createTextKey(readOptionalLine(row, mapping.email)));
   const findName = createLazyIndex(rows, (row) => createTextKey(readReferenceName(row, mapping)));

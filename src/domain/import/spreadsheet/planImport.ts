@@ -8,7 +8,7 @@ import type { ColumnMapping } from './columnMapping';
 import { linkManagers } from './linkManagers';
 import type { Spreadsheet } from './parseSpreadsheet';
 import { PersonMatcher } from './PersonMatcher';
-import { readRowFields, type PersonFields } from './readRowFields';
+import { readRowFields, type RowPerson } from './readRowFields';
 import type { RowIssue } from './rowIssues';
 
 export interface ImportOptions {
@@ -22,7 +22,7 @@ export interface ImportOptions {
 /** What an import would create. Positions and new people have provisional ids and no timestamps. */
 export interface ImportPlan {
   tree: PositionTree;
-  newPeople: ReadonlyMap<string, PersonFields>;
+  newPeople: ReadonlyMap<string, RowPerson>;
   /** The number of rows that `mergeEqualNames` affects. */
   equalNameCount: number;
   /** The number of rows that `ignoreLeadingZeros` affects. */

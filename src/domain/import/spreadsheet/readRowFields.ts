@@ -7,12 +7,12 @@ import { getCell, type ColumnMapping } from './columnMapping';
 import type { SpreadsheetRow } from './parseSpreadsheet';
 import { PLACEHOLDER_TITLE, type LimitedField, type RowIssue } from './rowIssues';
 
-export type PersonFields = Pick<Person, 'firstName' | 'lastName' | 'email' | 'phone'>;
+export type RowPerson = Pick<Person, 'firstName' | 'lastName' | 'email' | 'phone'>;
 
 interface RowFields {
   position: Pick<Position, 'title' | 'department' | 'notes'>;
   /** `null` for an open position. */
-  person: PersonFields | null;
+  person: RowPerson | null;
   issues: RowIssue[];
 }
 
