@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getCardCenter, liftCard, tapCard } from '../browser/chartPage';
+import { getCardRect, tapCard } from '../browser/chartPage';
 import { fillField, getButton, openChart, openPreview, tapButton } from '../browser/previewPage';
+import { startTouch, type Touch } from '../browser/touch';
 import { captureScreen } from './capture';
 import { test } from './sceneTest';
 
@@ -8,6 +9,16 @@ async function openSampleChart(page: Page): Promise<void> {
   await openPreview(page, 'seed=sample');
   await openChart(page, 'Harbor & Finch');
   await tapButton(page, 'Got it');
+}
+
+/** Holds both cards near their top edge, because in landscape their centers are in the edge pan zone. */
+async function holdCardOverTarget(page: Page, title: string, targetTitle: string): Promise<Touch> {
+  const card = await getCardRect(page, title);
+  const target = await getCardRect(page, targetTitle);
+  const touch = await startTouch(page, [{ x: card.x + 20, y: card.y + 4 }]);
+  await page.getByText('Drop on the new manager').waitFor();
+  await touch.moveTo([{ x: target.x + target.width - 20, y: target.y + 10 }]);
+  return touch;
 }
 
 test('chart and drag', async ({ page }) => {
@@ -18,16 +29,13 @@ test('chart and drag', async ({ page }) => {
   await tapButton(page, 'Chart');
   await captureScreen(page, 'chart');
 
-  const target = await getCardCenter(page, 'Head of Product');
-  const touch = await liftCard(page, 'Head of Sales');
-  await touch.moveTo([{ x: target.x + 40, y: target.y + 30 }]);
+  const touch = await holdCardOverTarget(page, 'Head of Sales', 'Head of Product');
   await captureScreen(page, 'chart-drag');
   await touch.release();
   await tapButton(page, 'Undo');
   await getButton(page, 'Redo').waitFor();
 
-  const rootTouch = await liftCard(page, 'Managing Director');
-  await rootTouch.moveTo([await getCardCenter(page, 'Head of Product')]);
+  const rootTouch = await holdCardOverTarget(page, 'Managing Director', 'Head of Product');
   await rootTouch.release();
   await captureScreen(page, 'chart-drag-refused');
 });
@@ -93,6 +101,25 @@ test('empty chart', async ({ page }) => {
   await captureScreen(page, 'position-new');
   await tapButton(page, 'Assign person');
   await captureScreen(page, 'position-assign-empty');
+  await fillField(page, 'Search or type a new name', 'Ann Lee');
+  await tapButton(page, 'Add Ann Lee, New person');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'position-form-error');
+  await fillField(page, 'Title', 'Director');
+  await tapButton(page, 'Close');
+  await captureScreen(page, 'position-discard');
+  await tapButton(page, 'Keep editing');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'chart-first-position');
+  await tapButton(page, 'Find');
+  await tapButton(page, 'Open 0');
+  await captureScreen(page, 'chart-find-none-open');
+});
+
+test('draft chart', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await openChart(page, 'Spring reorg');
+  await captureScreen(page, 'chart-draft');
 });
 
 test('position sheet', async ({ page }) => {
@@ -111,6 +138,8 @@ test('position sheet', async ({ page }) => {
   await tapButton(page, 'Move here');
   await page.getByRole('radio', { name: 'Blue', exact: true }).tap();
   await captureScreen(page, 'position-formatting');
+  await page.getByRole('radio', { name: 'Custom color' }).tap();
+  await captureScreen(page, 'position-custom-color');
   await tapButton(page, 'Delete position');
   await captureScreen(page, 'position-delete');
   await tapButton(page, 'Cancel');

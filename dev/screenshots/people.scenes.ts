@@ -25,6 +25,9 @@ test('people list and person detail', async ({ page }) => {
   await fillField(page, 'Search people', 'mei');
   await tapButton(page, /^Mei Tanaka/);
   await captureScreen(page, 'person');
+  await tapButton(page, 'Edit');
+  await captureScreen(page, 'person-form');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Delete person');
   await captureScreen(page, 'person-delete');
 });

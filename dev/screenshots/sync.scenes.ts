@@ -74,5 +74,6 @@ test('restore', async ({ page }) => {
     .tap();
   await captureScreen(page, 'restore-preview');
   await tapButton(page, 'Restore');
+  await page.getByText('Backup restored').waitFor();
   await captureScreen(page, 'restore-done');
 });

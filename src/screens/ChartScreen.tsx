@@ -82,7 +82,7 @@ export function ChartScreen({ route, navigation }: StackScreenProps<'Chart'>): R
     >
       {organization.kind === 'draft' && (
         <Banner
-          isFlush
+          isPinned
           tone="draft"
           icon="pencil-ruler-outline"
           message="Draft: changes stay in this chart"

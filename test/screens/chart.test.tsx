@@ -113,7 +113,7 @@ describe('collapsing', () => {
   test('a screen reader can collapse a card', async () => {
     await openCompanyChart();
 
-    fireEvent(getCard('Manager'), 'accessibilityAction', { nativeEvent: { actionName: 'toggle' } });
+    fireEvent(getCard('Manager'), 'accessibilityAction', { nativeEvent: { actionName: 'collapse' } });
     await advanceTime();
 
     expect(listCardLabels()).not.toContain('Engineer, Open');

@@ -6,8 +6,8 @@ import { getTree } from '../../src/domain/records/resolveDataset';
 import { buildCompany } from '../builders/company';
 import { DraftScenario } from '../builders/drafts';
 import { buildDataset, buildOrganization, buildPosition, ORGANIZATION_ID } from '../builders/records';
-import { getControl, pressButton, pressControl, renderApp } from '../support/app';
-import { layOutCanvas, listCardLabels, tapCard, toggleCard } from '../support/chart';
+import { fillField, getControl, pressButton, pressControl, renderApp } from '../support/app';
+import { layOutCanvas, listCardLabels, openChart, tapCard, toggleCard } from '../support/chart';
 import { renderConnectedApp } from '../support/sync';
 
 let scenario: DraftScenario;
@@ -146,6 +146,24 @@ describe('a draft with changes', () => {
     await pressButton('Apply to Acme');
 
     expect(screen.getByText(/^2 changes: 1 removed, 1 reassigned\.\s+The current structure/)).toBeOnTheScreen();
+  });
+
+  test('Back leads to the list after applying a draft that was opened from its source', async () => {
+    await renderApp(buildCompany().dataset);
+    await openChart();
+    await pressButton('More');
+    await pressButton('Copy as draft');
+    await layOutCanvas();
+    await pressButton('Add position');
+    await fillField('Title', 'Advisor');
+    await pressButton('Save');
+    await pressButton('Compare');
+    await pressButton('Apply to Acme');
+    await pressButton('Apply');
+
+    await pressButton('Back');
+
+    expect(getControl('tab', 'Organizations')).toBeOnTheScreen();
   });
 
   test('the confirmation says that the source was edited', async () => {

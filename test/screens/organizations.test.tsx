@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildDataset, buildOrganization, buildPerson, buildPosition, ORGANIZATION_ID } from '../builders/records';
 import { fillField, pressButton, pressControl, renderApp } from '../support/app';
 
@@ -42,6 +43,16 @@ test('a blank name is refused beside its field', async () => {
   await pressButton('Create');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+});
+
+test('a field error is announced to screen readers', async () => {
+  await renderApp();
+  await pressButton('Create organization');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Create');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
 });
 
 test('closing a changed form asks first', async () => {

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { MAX_LENGTH } from '../../src/config/limits';
 import { getTree } from '../../src/domain/records/resolveDataset';
 import { buildCompany } from '../builders/company';
 import { buildDataset, buildPosition, ORGANIZATION_ID } from '../builders/records';
@@ -142,6 +143,23 @@ test('an action that leaves the sheet saves the form first', async () => {
   await pressButton('Duplicate');
 
   expect(screen.getAllByText('Auditor')).toHaveLength(2);
+});
+
+test('the form of a new subordinate names its manager in the header', async () => {
+  await openPositionSheet('Manager');
+
+  await pressButton('Add subordinate');
+
+  expect(screen.getByText('Reporting to Manager')).toBeOnTheScreen();
+});
+
+test('the people picker explains why a name is too long to add', async () => {
+  await openPositionSheet('Engineer');
+  await pressButton('Assign person');
+
+  await fillField('Search or type a new name', 'x'.repeat(MAX_LENGTH.personName + 1));
+
+  expect(screen.getByText(/^A first or last name can have up to/)).toBeOnTheScreen();
 });
 
 test('"Insert manager above" puts the position under the new one', async () => {

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { listAncestorIds, type PositionTree } from '../../domain/records/positionTree';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { chartScreenStyles } from '../../styles/chart/chartScreen.styles';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -26,7 +27,13 @@ export function Breadcrumb({ tree, rootId, onSelect }: BreadcrumbProps): ReactEl
     const label = id === null ? 'Whole chart' : tree.positions.get(id)?.title;
     return (
       <Touchable key={id} aria-label={`Back to ${label}`} onPress={() => onSelect(id)} style={styles.breadcrumbItem}>
-        <AppText variant="control" color="accent" numberOfLines={1} style={styles.shrinkingText}>
+        <AppText
+          variant="control"
+          color="accent"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.shrinkingText}
+        >
           {label}
         </AppText>
         <Icon name="chevron-right" size={16} color="onSurfaceMuted" />
@@ -45,7 +52,12 @@ export function Breadcrumb({ tree, rootId, onSelect }: BreadcrumbProps): ReactEl
       >
         {ancestorIds.map(renderLink)}
         <View style={styles.breadcrumbItem}>
-          <AppText variant="controlStrong" numberOfLines={1} style={styles.shrinkingText}>
+          <AppText
+            variant="controlStrong"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.shrinkingText}
+          >
             {tree.positions.get(rootId)?.title}
           </AppText>
         </View>

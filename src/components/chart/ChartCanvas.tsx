@@ -8,6 +8,7 @@ import { useChartCanvas } from '../../hooks/chart/useChartCanvas';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useSetting } from '../../hooks/common/useSetting';
 import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
 import { CardLayer, type ChartContent } from './CardLayer';
@@ -60,13 +61,11 @@ function MeasuredCanvas({ size, children, ...content }: ChartCanvasProps & { siz
           <RoundButton icon="fit-to-screen-outline" label="Fit to screen" onPress={fitToScreen} />
         </View>
         {!showsDetail(renderedTransform.scale) && (
-          <AppText
-            variant="caption"
-            color="onSurfaceMuted"
-            style={[styles.overviewHint, { bottom: content.bottomInset }]}
-          >
-            Tap anywhere to zoom in
-          </AppText>
+          <View style={[styles.overviewHint, { bottom: content.bottomInset }]}>
+            <AppText variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              Tap anywhere to zoom in
+            </AppText>
+          </View>
         )}
         {children}
       </View>

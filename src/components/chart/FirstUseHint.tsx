@@ -9,7 +9,7 @@ export function FirstUseHint({ positionCount }: { positionCount: number }): Reac
   if (positionCount === 1) {
     return (
       <Banner
-        isFlush
+        isPinned
         tone="info"
         icon="gesture-tap"
         message="Tap the card to edit it or to add the positions that report to it."
@@ -18,7 +18,7 @@ export function FirstUseHint({ positionCount }: { positionCount: number }): Reac
   }
   return (
     <Banner
-      isFlush
+      isPinned
       tone="info"
       icon="gesture-tap-hold"
       message="Touch and hold a card, then drag it onto its new manager."

@@ -8,6 +8,7 @@ import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { chartCardStyles } from '../../styles/chart/chartCard.styles';
 import { TONE_COLORS, type Tone } from '../../styles/theme';
 import { formatCount } from '../../utils/text';
+import { getExpansionAction } from '../common/expansionAction';
 import type { TagProps } from '../common/Tag';
 import { ChartCard } from './ChartCard';
 
@@ -46,11 +47,11 @@ export const PlacedCard = memo(function PlacedCard(props: PlacedCardProps): Reac
     hasReports && formatCount(reportCount, 'direct report'),
     mark?.label,
   ];
-  const toggleActions = hasReports ? [{ name: 'toggle', label: isExpanded ? 'Collapse' : 'Expand' }] : [];
+  const toggleActions = hasReports ? [getExpansionAction(isExpanded)] : [];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'toggle') props.onToggle(position);
-    else props.onPress(position);
+    if (nativeEvent.actionName === 'activate') props.onPress(position);
+    else props.onToggle(position);
   }
 
   return (
@@ -60,7 +61,8 @@ export const PlacedCard = memo(function PlacedCard(props: PlacedCardProps): Reac
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-expanded={hasReports ? isExpanded : undefined}
-      accessibilityActions={[{ name: 'activate' }, ...toggleActions]}
+      accessibilityActions={[{ name: 'activate', label: 'Open' }, ...toggleActions]}
+      onAccessibilityTap={() => props.onPress(position)}
       onAccessibilityAction={handleAccessibilityAction}
       style={[
         styles.placement,

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { ColorName } from '../../config/colorTokens';
@@ -25,9 +25,12 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
+  /** The button's relative width inside a `ButtonRow`. */
+  flex?: number;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, isBusy }: ButtonProps): ReactElement {
+export function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, variant = 'primary', icon, disabled, isBusy, flex } = props;
   const { colors } = useAppTheme();
   const styles = useStyles(buttonStyles);
   const contentColors = CONTENT_COLORS[variant];
@@ -37,7 +40,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, is
       aria-busy={isBusy}
       disabled={disabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], { flex }]}
     >
       {variant === 'primary' && <AccentGradient />}
       {isBusy && <ActivityIndicator size={18} color={colors[contentColors.icon]} />}
@@ -49,12 +52,8 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, is
   );
 }
 
-/** Places buttons side by side. `weights` gives their relative widths, which are equal by default. */
-export function ButtonRow({ weights, children }: { weights?: readonly number[]; children: ReactNode }): ReactElement {
+/** Places buttons side by side, at the height of the tallest. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles(buttonStyles);
-  return (
-    <View style={styles.buttonRow}>
-      {Children.map(children, (child, index) => child && <View style={{ flex: weights?.[index] ?? 1 }}>{child}</View>)}
-    </View>
-  );
+  return <View style={styles.buttonRow}>{children}</View>;
 }

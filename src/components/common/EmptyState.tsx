@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { emptyStateStyles } from '../../styles/common/emptyState.styles';
 import { TONE_COLORS, type Tone } from '../../styles/theme';
@@ -34,7 +35,8 @@ export function EmptyState({ graphic, tone = 'accent', title, message, children 
   const styles = useStyles(emptyStateStyles);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow = useIsShortWindow();
-  const showsGraphic = !isKeyboardVisible && !isShortWindow;
+  const isLargeText = useIsLargeText();
+  const showsGraphic = !isKeyboardVisible && !isShortWindow && !isLargeText;
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       {showsGraphic && (typeof graphic === 'string' ? <IconCircle icon={graphic} tone={tone} /> : graphic)}
@@ -44,7 +46,7 @@ export function EmptyState({ graphic, tone = 'accent', title, message, children 
       <AppText color="onSurfaceMuted" style={styles.text}>
         {message}
       </AppText>
-      {!!children && <View style={styles.actions}>{children}</View>}
+      {!!children && <View style={isShortWindow ? styles.inlineActions : styles.actions}>{children}</View>}
     </ScrollView>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type Role } from 'react-native';
 import { useStyles } from '../../hooks/common/useAppTheme';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { rowStyles } from '../../styles/common/rows.styles';
 import type { Tone } from '../../styles/theme';
 import { AppText } from './AppText';
+import { getExpansionAction } from './expansionAction';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Tag, type TagProps } from './Tag';
 import { Touchable } from './Touchable';
 
 export interface RowProps {
@@ -13,6 +16,7 @@ export interface RowProps {
   detail?: string;
   /** The current setting, shown at the end of the row. */
   value?: string;
+  tag?: TagProps;
   icon?: IconName;
   /** Colors the icon tile. `danger` also colors the label. */
   tone?: Tone;
@@ -33,38 +37,52 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { label, detail, value, icon, tone = 'accent', leading, trailing, hasChevron, maxLines, onPress } = props;
+  const { label, detail, value, tag, icon, tone = 'accent', leading, trailing, hasChevron, maxLines, onPress } = props;
   const styles = useStyles(rowStyles);
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText variant="label" color={tone === 'danger' ? 'danger' : 'onSurface'} numberOfLines={maxLines}>
-          {label}
-        </AppText>
-        {!!detail && (
-          <AppText variant="detail" color="onSurfaceMuted" numberOfLines={maxLines}>
-            {detail}
+      <View style={isLargeText ? styles.stackedContent : styles.content}>
+        <View style={isLargeText ? styles.stackedText : styles.text}>
+          <AppText variant="label" color={tone === 'danger' ? 'danger' : 'onSurface'} numberOfLines={maxLines}>
+            {label}
+          </AppText>
+          {!!detail && (
+            <AppText variant="detail" color="onSurfaceMuted" numberOfLines={maxLines}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {!!value && (
+          <AppText
+            variant="detail"
+            color="onSurfaceMuted"
+            numberOfLines={1}
+            style={isLargeText ? styles.stackedText : styles.value}
+          >
+            {value}
           </AppText>
         )}
+        {tag && <Tag {...tag} />}
       </View>
-      {!!value && (
-        <AppText variant="detail" color="onSurfaceMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="onSurfaceMuted" />}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  const expansionProps = props.isExpanded !== undefined && {
+    'aria-expanded': props.isExpanded,
+    accessibilityActions: [getExpansionAction(props.isExpanded)],
+    onAccessibilityAction: () => onPress(),
+  };
   return (
     <Touchable
       role={props.role ?? 'button'}
       aria-label={props.accessibilityLabel ?? [label, detail, value].filter(Boolean).join(', ')}
       aria-checked={props.isChecked}
-      aria-expanded={props.isExpanded}
+      {...expansionProps}
       disabled={props.disabled}
       onPress={() => onPress()}
       style={styles.row}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStyles } from '../../hooks/common/useAppTheme';
@@ -9,8 +9,8 @@ import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useDismissSheet, useUnsavedChangesFlag } from '../../hooks/common/useSheets';
 import { useSwipeToDismiss } from '../../hooks/common/useSwipeToDismiss';
 import { sheetStyles } from '../../styles/common/sheet.styles';
-import { GUTTER } from '../../styles/metrics';
 import { Footer } from './Footer';
+import { SheetScrollView } from './SheetScrollView';
 import { SheetTitleBar, type SheetTitleBarProps } from './SheetTitleBar';
 
 const MAX_HEIGHT_RATIO = 0.9;
@@ -61,13 +61,7 @@ export function Sheet(props: SheetProps): ReactElement {
       {isFullHeight ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
-          style={styles.scroll}
-          contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: GUTTER + bottomInset }]}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView bottomInset={footer ? 0 : bottomInset}>{children}</SheetScrollView>
       )}
       {!!footer && <Footer>{footer}</Footer>}
     </Animated.View>

@@ -54,12 +54,11 @@ function SheetModal({ isOpen, onHidden, children }: SheetModalProps): ReactEleme
       onModalHide={onHidden}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.keyboardArea, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+      <View
+        style={[styles.sheetArea, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
       >
         {children}
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
@@ -75,19 +74,24 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       <View aria-hidden={topSheet !== undefined} collapsable={false} style={styles.fill}>
         {children}
       </View>
-      {sheets.map((sheet) => (
-        <View
-          key={sheet.id}
-          aria-hidden={sheet !== topSheet}
-          style={[styles.layer, !sheet.isOpen && styles.closingLayer]}
-        >
-          <SheetIdContext value={sheet.id}>
-            <SheetModal isOpen={sheet.isOpen} onHidden={() => removeSheet(sheet.id)}>
-              {sheet.content}
-            </SheetModal>
-          </SheetIdContext>
+      {/* Always mounted: a KeyboardAvoidingView ignores a keyboard that was visible before it mounted. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View style={styles.layers}>
+          {sheets.map((sheet) => (
+            <View
+              key={sheet.id}
+              aria-hidden={sheet !== topSheet}
+              style={[styles.layer, !sheet.isOpen && styles.closingLayer]}
+            >
+              <SheetIdContext value={sheet.id}>
+                <SheetModal isOpen={sheet.isOpen} onHidden={() => removeSheet(sheet.id)}>
+                  {sheet.content}
+                </SheetModal>
+              </SheetIdContext>
+            </View>
+          ))}
         </View>
-      ))}
+      </KeyboardAvoidingView>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../../config/colorTokens';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { statStripStyles } from '../../styles/common/statStrip.styles';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 
 export interface Stat {
@@ -22,10 +23,10 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
           aria-label={`${label}: ${value}`}
           style={[styles.stat, index > 0 && styles.dividedStat]}
         >
-          <AppText variant="headline" color={color} style={styles.value}>
+          <AppText variant="headline" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.value}>
             {value}
           </AppText>
-          <AppText variant="caption" color="onSurfaceMuted">
+          <AppText variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {label}
           </AppText>
         </View>

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
 import { fieldStyles } from '../../styles/common/fields.styles';
 import { MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
+import { SetFocusedFieldContext } from './SheetScrollView';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -15,13 +16,24 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ref, ...inputProps }: TextFieldProps): ReactElement {
   const { colors, isDark } = useAppTheme();
   const styles = useStyles(fieldStyles);
+  const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useContext(SetFocusedFieldContext);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }), []);
 
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    setFocusedField?.(hasFocus ? containerRef : null);
+  }
+
   return (
-    <View>
+    <View ref={containerRef} collapsable={false}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -39,13 +51,13 @@ export function TextField({ label, error, ref, ...inputProps }: TextFieldProps):
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           ref={inputRef}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
       </Pressable>
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="danger" style={styles.error}>
+        <AppText role="alert" variant="detail" color="danger" style={styles.error}>
           {error}
         </AppText>
       )}

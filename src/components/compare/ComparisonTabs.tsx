@@ -25,7 +25,8 @@ export function ComparisonTabs({ comparison, canApply }: { comparison: Compariso
   const styles = useStyles(compareStyles);
   const view = useComparisonView(comparison);
   const { isApplying, applyWithConfirmation } = useApplyDraft(comparison);
-  const hasPinnedFigures = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FIGURES;
+  const { height, fontScale } = useWindowDimensions();
+  const hasPinnedFigures = height >= MIN_HEIGHT_FOR_PINNED_FIGURES * fontScale;
   const figures = <ComparisonFigures comparison={comparison} />;
   const { tab } = view;
   const isChartTab = tab !== 'changes';

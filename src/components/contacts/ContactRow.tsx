@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { ContactCandidate } from '../../domain/contacts/contactCandidates';
 import { Row } from '../common/Row';
 import { SelectableRow } from '../common/SelectableRow';
-import { Tag } from '../common/Tag';
 import { getPersonRowProps } from '../people/personRowProps';
 
 interface ContactRowProps {
@@ -14,6 +13,6 @@ interface ContactRowProps {
 
 export function ContactRow({ candidate, isImported, isSelected, onToggle }: ContactRowProps): ReactElement {
   const rowProps = { ...getPersonRowProps(candidate), detail: candidate.email ?? candidate.phone ?? undefined };
-  if (isImported) return <Row {...rowProps} trailing={<Tag label="Imported" tone="neutral" icon="check" />} />;
+  if (isImported) return <Row {...rowProps} tag={{ label: 'Imported', tone: 'neutral', icon: 'check' }} />;
   return <SelectableRow {...rowProps} role="checkbox" isChecked={isSelected} onPress={onToggle} />;
 }

@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../hooks/common/useAppTheme';
 
 const REPORT_CARD = { y: 96, width: 62, height: 38, rx: 10, strokeWidth: 2 };
 
+/** In a shorter window, the full size would push the empty state's buttons under the tab bar. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 660;
+
 /** A manager with two reports and an open position, for empty states. */
 export function ChartIllustration(): ReactElement {
   const { colors } = useAppTheme();
+  const scale = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE ? 0.5 : 1;
   return (
-    <Svg width={210} height={166} viewBox="0 0 210 166" aria-hidden>
+    <Svg width={210 * scale} height={166 * scale} viewBox="0 0 210 166" aria-hidden>
       <Circle cx={105} cy={77} r={76} fill={colors.accentContainer} />
       <Path
         d="M105 60V96M34 96V86Q34 78 42 78H168Q176 78 176 86V96"

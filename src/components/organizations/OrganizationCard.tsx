@@ -9,6 +9,7 @@ import { useOpenSheet } from '../../hooks/common/useSheets';
 import { useStackNavigation } from '../../hooks/common/useStackNavigation';
 import { useOrganizationActions } from '../../hooks/organizations/useOrganizationActions';
 import { organizationsStyles } from '../../styles/organizations/organizations.styles';
+import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatCount, formatNumber } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -33,7 +34,7 @@ function CardAction({ icon, label, organizationName, onPress, isBusy }: CardActi
   return (
     <Touchable aria-label={`${label}, ${organizationName}`} onPress={onPress} style={styles.action}>
       {isBusy ? <ActivityIndicator size={17} /> : <Icon name={icon} size={17} />}
-      <AppText variant="control" color="accent">
+      <AppText variant="control" color="accent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { PersonPosition } from '../../domain/people/personPositions';
 import { useStackNavigation } from '../../hooks/common/useStackNavigation';
 import { Row } from '../common/Row';
-import { Tag } from '../common/Tag';
 import { KIND_DISPLAY } from '../organizations/organizationKinds';
 
 export function PersonPositionRow({ position, organization }: PersonPosition): ReactElement {
@@ -14,7 +13,8 @@ export function PersonPositionRow({ position, organization }: PersonPosition): R
       tone={kind.tone}
       label={position.title}
       detail={organization.name}
-      trailing={organization.kind !== 'standard' && <Tag label={kind.label} tone={kind.tone} />}
+      maxLines={4}
+      tag={organization.kind === 'standard' ? undefined : { label: kind.label, tone: kind.tone }}
       hasChevron
       accessibilityLabel={`${position.title}, ${organization.name}, ${kind.label}`}
       onPress={() => navigation.navigate('Chart', { organizationId: organization.id, positionId: position.id })}

@@ -4,7 +4,6 @@ import type { Person } from '../../domain/records/schemas';
 import { useStackNavigation } from '../../hooks/common/useStackNavigation';
 import { formatCount } from '../../utils/text';
 import { Row } from '../common/Row';
-import { Tag } from '../common/Tag';
 import { getPersonRowProps } from './personRowProps';
 
 interface PersonRowProps {
@@ -20,7 +19,7 @@ export function PersonRow({ person, positionCount }: PersonRowProps): ReactEleme
     <Row
       {...getPersonRowProps(person)}
       detail={person.jobNote}
-      trailing={<Tag label={countLabel} tone={positionCount === 0 ? 'neutral' : 'accent'} />}
+      tag={{ label: countLabel, tone: positionCount === 0 ? 'neutral' : 'accent' }}
       accessibilityLabel={[name, person.jobNote, countLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
     />

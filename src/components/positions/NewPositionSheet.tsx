@@ -39,11 +39,16 @@ function NewPositionForm({ chart, lastSavedTitle, onAddAnother, ...target }: New
       subtitle={lastSavedTitle === undefined ? placementText : `${lastSavedTitle} added`}
       hasUnsavedChanges={form.isDirty}
       footer={
-        <ButtonRow weights={[2, 1]}>
+        <ButtonRow>
           {!isInsertion && (
-            <Button label="Save and add another" variant="secondary" onPress={() => saveAndReveal(onAddAnother)} />
+            <Button
+              label="Save and add another"
+              flex={2}
+              variant="secondary"
+              onPress={() => saveAndReveal(onAddAnother)}
+            />
           )}
-          <Button label="Save" isBusy={form.isSaving} onPress={() => saveAndReveal(closeSheet)} />
+          <Button label="Save" flex={1} isBusy={form.isSaving} onPress={() => saveAndReveal(closeSheet)} />
         </ButtonRow>
       }
     >

@@ -55,8 +55,8 @@ export function PositionSheet({ initialPosition, chart }: PositionSheetProps): R
       }
       footer={
         <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={dismissSheet} />
-          <Button label="Save" isBusy={form.isSaving} disabled={isDeleted} onPress={() => saveAndClose()} />
+          <Button label="Cancel" flex={1} variant="secondary" onPress={dismissSheet} />
+          <Button label="Save" flex={1} isBusy={form.isSaving} disabled={isDeleted} onPress={() => saveAndClose()} />
         </ButtonRow>
       }
     >

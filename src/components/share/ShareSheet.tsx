@@ -4,6 +4,7 @@ import type { ExportFormat } from '../../domain/export/fileNames';
 import type { OrganizationContent } from '../../domain/export/jsonExport';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useOrganizationData } from '../../hooks/common/useDataset';
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow';
 import { useCloseSheetWhen } from '../../hooks/common/useSheets';
 import type { DeliveryMethod } from '../../hooks/share/useFileDelivery';
 import { useShareSheet } from '../../hooks/share/useShareSheet';
@@ -33,6 +34,7 @@ function OrganizationShareSheet({
   rootId: string | null;
 }): ReactElement {
   const styles = useStyles(shareStyles);
+  const isShortWindow = useIsShortWindow();
   const share = useShareSheet(content, rootId);
   const { format, dataFile } = share;
 
@@ -40,6 +42,7 @@ function OrganizationShareSheet({
     return (
       <Button
         variant={method === 'share' ? 'primary' : 'secondary'}
+        flex={method === 'share' ? undefined : 1}
         icon={icon}
         label={label}
         disabled={share.isEmpty}
@@ -95,7 +98,7 @@ function OrganizationShareSheet({
       footer={renderButton('share', 'export-variant', `Share ${format.toUpperCase()}`)}
     >
       <SegmentedControl label="File type" options={FORMAT_OPTIONS} value={format} onChange={share.setFormat} />
-      <View style={styles.formatContent}>{renderFormatContent()}</View>
+      <View style={[styles.formatContent, !isShortWindow && styles.uniformHeight]}>{renderFormatContent()}</View>
       <ButtonRow>
         {format === 'pdf' && renderButton('print', 'printer-outline', 'Print')}
         {renderButton('email', 'email-outline', 'Email')}

@@ -7,7 +7,6 @@ import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { RowList } from '../common/RowList';
 import { SelectableRow } from '../common/SelectableRow';
-import { Tag } from '../common/Tag';
 import { NewPersonRow } from '../people/NewPersonRow';
 import { getPersonRowProps } from '../people/personRowProps';
 
@@ -44,7 +43,7 @@ export function CandidateList({ organizationId, selection, mode, leadRow }: Cand
         {...getPersonRowProps(candidate)}
         role={mode === 'lead' ? 'radio' : 'checkbox'}
         detail={heldTitles.length > 0 ? `Holds ${heldTitles.join(', ')}` : candidate.jobNote}
-        trailing={candidate.isNew && <Tag label="New" tone="info" />}
+        tag={candidate.isNew ? { label: 'New', tone: 'info' } : undefined}
         isChecked={mode === 'members' && memberIds.has(candidate.id)}
         onPress={() => chooseCandidate(candidate)}
       />

@@ -26,13 +26,13 @@ function chooseDeleteMode(
     return chooseOption({ title, message, options: [{ label: 'Delete', variant: 'danger', value: 'deleteSubtree' }] });
   }
   const parent = getParent(tree, position);
-  const destination = parent ? `report to ${parent.title}` : 'move to the top of the chart';
+  const destination = parent ? parent.title : 'the top of the chart';
   const subtreeSize = formatNumber(listSubtree(tree, position.id).length);
   return chooseOption({
     title,
     message:
-      `Its ${formatCount(reportCount, 'direct report')} can ${destination}, or you can delete ` +
-      `the ${subtreeSize} positions of this branch. Everyone stays in your people list.`,
+      `Move its ${formatCount(reportCount, 'direct report')} up to ${destination}, or delete ` +
+      `the whole branch of ${subtreeSize} positions. Everyone stays in your people list.`,
     options: [
       { label: 'Move children up', variant: 'primary', value: 'moveChildrenUp' },
       { label: 'Delete subtree', variant: 'danger', value: 'deleteSubtree' },

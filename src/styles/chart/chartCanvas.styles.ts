@@ -3,7 +3,8 @@ import { createFloatingShadow, createSurfaceStyle, GUTTER, ROW } from '../metric
 import { defineStyles } from '../theme';
 
 export const chartCanvasStyles = defineStyles(({ colors }) => ({
-  canvas: { flex: 1, overflow: 'hidden' },
+  // Chart coordinates start at the left edge, also in a right-to-left locale.
+  canvas: { flex: 1, direction: 'ltr', overflow: 'hidden' },
   viewport: StyleSheet.absoluteFill,
   content: { ...StyleSheet.absoluteFill, transformOrigin: 'top left' },
   vectorLayer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left', pointerEvents: 'none' },
@@ -22,7 +23,7 @@ export const chartCanvasStyles = defineStyles(({ colors }) => ({
     maxWidth: 480,
     minHeight: 56,
     paddingHorizontal: 20,
-    paddingVertical: 6,
+    paddingVertical: 9,
   },
   dragMessage: { flexShrink: 1 },
 }));

@@ -4,8 +4,8 @@ import { defineStyles } from '../theme';
 export const summarySheetStyles = defineStyles(({ colors }) => ({
   details: { flex: 1, gap: 7 },
   department: { ...ROW, gap: 12, paddingHorizontal: 14, paddingVertical: 11 },
-  labels: { ...ROW, gap: 12 },
-  name: { flex: 1 },
+  labels: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  name: { maxWidth: '100%' },
   track: {
     flexDirection: 'row',
     height: 8,

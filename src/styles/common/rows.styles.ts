@@ -3,8 +3,11 @@ import { defineStyles } from '../theme';
 
 export const rowStyles = defineStyles(({ colors }) => ({
   row: { ...ROW, gap: 12, minHeight: 54, paddingHorizontal: 14, paddingVertical: 8 },
+  content: { ...ROW, flex: 1, gap: 12 },
   text: { flex: 1 },
   value: { maxWidth: '45%' },
+  stackedContent: { flex: 1, alignItems: 'flex-start', gap: 4 },
+  stackedText: { alignSelf: 'stretch' },
   section: { gap: 8 },
   heading: { marginTop: 6, paddingHorizontal: 4 },
   footnote: { paddingHorizontal: 4 },

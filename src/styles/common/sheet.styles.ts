@@ -4,11 +4,13 @@ import { defineStyles } from '../theme';
 
 export const sheetStyles = defineStyles(({ colors }) => ({
   fill: { flex: 1 },
-  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  keyboardArea: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  layers: { flex: 1, pointerEvents: 'box-none' },
+  layer: StyleSheet.absoluteFill,
   closingLayer: { pointerEvents: 'none' },
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheetArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     ...CONTENT_COLUMN,
     flexShrink: 1,

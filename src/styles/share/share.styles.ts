@@ -8,7 +8,8 @@ const PAGE_HEIGHT = 184;
 const FORMAT_CONTENT_HEIGHT = 418;
 
 export const shareStyles = defineStyles(({ colors }) => ({
-  formatContent: { minHeight: FORMAT_CONTENT_HEIGHT, gap: 10 },
+  formatContent: { gap: 10 },
+  uniformHeight: { minHeight: FORMAT_CONTENT_HEIGHT },
   panel: { ...CENTERED, flexGrow: 1, borderRadius: RADIUS.control, backgroundColor: colors.surfaceVariant },
   messagePanel: { gap: 4, padding: GUTTER },
   messageIcon: {
