@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { buildDataset, buildOrganization, buildPerson, buildPosition, ORGANIZATION_ID } from '../builders/records';
 import { fillField, pressButton, pressControl, renderApp } from '../support/app';
 
@@ -13,6 +13,10 @@ async function deleteOrganization() {
   await pressButton('Delete organization');
   await pressButton('Delete');
 }
+
+afterEach(() => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+});
 
 test('a card shows the kind, the counts and the last-edited date', async () => {
   const person = buildPerson();
@@ -118,4 +122,23 @@ test('Undo in the toast restores a deleted organization with its positions', asy
   await pressButton('Undo');
 
   expect(screen.getByLabelText(/^Open Acme, Standard, 1 position,/)).toBeOnTheScreen();
+});
+
+test('with a screen reader, only iOS offers Undo in a dialog', async () => {
+  await renderApp(buildDataset());
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+
+  await deleteOrganization();
+
+  expect(screen.queryAllByText('You can still undo this.')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('with a screen reader, Undo restores a deleted organization', async () => {
+  await renderApp(buildDataset());
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  await deleteOrganization();
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText(/^Open Acme,/)).toBeOnTheScreen();
 });

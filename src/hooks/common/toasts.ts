@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Toast } from 'toastify-react-native';
 
 const CONFIRMATION_DURATION_MS = 2500;
@@ -15,9 +15,18 @@ export interface ToastContent {
   action?: ToastAction;
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
+/** Resolves with false under VoiceOver, which treats the toast as one element and cannot focus the action inside it. */
+export async function isToastActionReachable(): Promise<boolean> {
+  return Platform.OS !== 'ios' || !(await AccessibilityInfo.isScreenReaderEnabled());
+}
+
 function presentToast({ message, tone, action }: ToastContent): void {
   function handleActionPress(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 

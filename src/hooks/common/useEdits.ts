@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import type { Edit, EditResult } from '../../domain/editing/edit';
 import { EDIT_ERROR_MESSAGES } from '../../domain/editing/editErrorMessages';
 import type { HistoryDirection } from '../../services/store/editHistory';
-import { showErrorToast, showToast } from './toasts';
+import { isToastActionReachable, showErrorToast, showToast } from './toasts';
+import { useDialogs } from './useDialogs';
 import { useSession } from './useSession';
 
 export interface Edits {
@@ -13,7 +14,7 @@ export interface Edits {
     historyKey?: string,
   ) => Promise<EditResult<Output>>;
   revertEdit: (historyKey: string, direction: HistoryDirection) => Promise<EditResult>;
-  /** Shows `message` with an Undo action for the latest edit of `historyKey`. */
+  /** Shows `message` with an Undo action for the latest edit of `historyKey`. VoiceOver users get a dialog. */
   showUndoToast: (message: string, historyKey: string) => void;
 }
 
@@ -25,14 +26,27 @@ function reportFailure<Output>(result: EditResult<Output>): EditResult<Output> {
 /** Returns the store's write operations. Each shows its own error toast, so callers handle only success. */
 export function useEdits(): Edits {
   const { store } = useSession();
+  const { confirmAction } = useDialogs();
   return useMemo(() => {
     const revertEdit: Edits['revertEdit'] = (historyKey, direction) =>
       store.revertEdit(historyKey, direction).then(reportFailure);
     return {
       applyEdit: async (edit, input, historyKey) => reportFailure(await store.applyEdit(edit, input, historyKey)),
       revertEdit,
-      showUndoToast: (message, historyKey) =>
-        showToast(message, { label: 'Undo', onPress: () => revertEdit(historyKey, 'undo') }),
+      async showUndoToast(message, historyKey) {
+        const undoEdit = (): Promise<EditResult> => revertEdit(historyKey, 'undo');
+        if (await isToastActionReachable()) {
+          showToast(message, { label: 'Undo', onPress: undoEdit });
+          return;
+        }
+        const shouldUndo = await confirmAction({
+          title: message,
+          message: 'You can still undo this.',
+          confirmLabel: 'Undo',
+          cancelLabel: 'OK',
+        });
+        if (shouldUndo) await undoEdit();
+      },
     };
-  }, [store]);
+  }, [store, confirmAction]);
 }

@@ -2,6 +2,7 @@ import { createContext, useCallback, useEffect, type ReactElement } from 'react'
 import { Keyboard } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { OverlayContext, type OverlayState, type SheetEntry } from '../../context/OverlayContext';
+import { hideToast } from './toasts';
 import { useDialogs } from './useDialogs';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -33,6 +34,7 @@ export function useOpenSheet(): (content: ReactElement) => void {
   return useCallback(
     (content) => {
       Keyboard.dismiss();
+      hideToast();
       store.setState(({ sheets, nextSheetId }) => ({
         sheets: [...sheets, { id: nextSheetId, content, isOpen: true, hasUnsavedChanges: false }],
         nextSheetId: nextSheetId + 1,
