@@ -34,9 +34,13 @@ test('chart and drag', async ({ page }) => {
   await touch.release();
   await tapButton(page, 'Undo');
   await getButton(page, 'Redo').waitFor();
+  await captureScreen(page, 'chart-redo');
+});
 
-  const rootTouch = await holdCardOverTarget(page, 'Managing Director', 'Head of Product');
-  await rootTouch.release();
+test('refused drag', async ({ page }) => {
+  await openSampleChart(page);
+  const touch = await holdCardOverTarget(page, 'Managing Director', 'Head of Product');
+  await touch.release();
   await captureScreen(page, 'chart-drag-refused');
 });
 
