@@ -100,6 +100,16 @@ test('a second drag works directly after the first', async ({ page }) => {
   await expect(getCard(page, 'Design Lead, Open, 3 direct reports')).toBeVisible();
 });
 
+test('the drop target stays still after a drop', async ({ page }) => {
+  await openSeededChart(page, 'sample', 'Charity run crew');
+  const expectedCenter = await getCardCenter(page, 'Volunteer Lead');
+
+  await dragCard(page, 'Route Marshal', 'Volunteer Lead');
+  await getCard(page, 'Volunteer Lead, Ben Adler, 2 direct reports').waitFor();
+
+  expect((await getCardCenter(page, 'Volunteer Lead')).x).toBeCloseTo(expectedCenter.x, 0);
+});
+
 test('the target of a drag is named', async ({ page }) => {
   await openSeededChart(page);
   await tapButton(page, 'Fit to screen');

@@ -19,6 +19,8 @@ export function usePanZoomGesture(
   onSettled: () => void,
 ): SimultaneousGesture {
   const movingAxisCount = useSharedValue(0);
+  // The drop can clear `draggedId` before the pan ends.
+  const hasDraggedCard = useSharedValue(false);
   const pinchCenter = useSharedValue<Point | null>(null);
 
   return useMemo(() => {
@@ -56,18 +58,20 @@ export function usePanZoomGesture(
       // A long press on empty canvas lifts no card, and must still be able to pan.
       .simultaneousWithExternalGesture(dragGesture)
       .onBegin(() => {
+        hasDraggedCard.set(false);
         if (movingAxisCount.get() === 0) return;
         movingAxisCount.set(0);
         cancelAnimation(translateX);
         cancelAnimation(translateY);
       })
       .onChange((event) => {
-        if (draggedId.get() !== null) return;
+        if (draggedId.get() !== null) hasDraggedCard.set(true);
+        if (hasDraggedCard.get()) return;
         const transform = getTransform();
         setTransform({ ...transform, x: transform.x + event.changeX, y: transform.y + event.changeY });
       })
       .onEnd((event) => {
-        if (draggedId.get() !== null) return;
+        if (hasDraggedCard.get()) return;
         const ranges = getPanRanges(chartBounds, size, getTransform());
         movingAxisCount.set(2);
         translateX.set(withDecay({ velocity: event.velocityX, clamp: ranges.x }, handleDecayEnd));
@@ -75,5 +79,5 @@ export function usePanZoomGesture(
       });
 
     return Gesture.Simultaneous(pinch, pan);
-  }, [viewport, draggedId, dragGesture, movingAxisCount, pinchCenter, onSettled]);
+  }, [viewport, draggedId, dragGesture, hasDraggedCard, movingAxisCount, pinchCenter, onSettled]);
 }
