@@ -15,7 +15,7 @@ export type Range = [min: number, max: number];
 
 /** The part of the viewport, in each dimension, that the chart's bounds must still reach into. */
 const MIN_OVERLAP_RATIO = 0.4;
-const EDGE_PAN_ZONE = 56;
+const EDGE_PAN_ZONE = 64;
 /** In points per millisecond. */
 const MAX_EDGE_PAN_SPEED = 0.9;
 

@@ -12,9 +12,8 @@ const getPersonSearchKey = memoizeByIdentity(
   (person: Person): string => `${getNameKey(person)} ${foldText(`${person.jobNote} ${person.email ?? ''}`)}`,
 );
 
-const getPositionSearchKey = memoizeByIdentity((position: Position): string =>
-  foldText(`${position.title} ${position.department}`),
-);
+const getTitleKey = memoizeByIdentity((position: Position): string => foldText(position.title));
+const getDepartmentKey = memoizeByIdentity((position: Position): string => foldText(position.department));
 
 export const sortPeopleByName = memoizeByIdentity((people: PeopleById): readonly Person[] =>
   sortByKey(people.values(), getNameKey),
@@ -25,14 +24,21 @@ export function searchPeople(people: PeopleById, query: string): readonly Person
   return filterByQuery(sortPeopleByName(people), query, getPersonSearchKey);
 }
 
-/** Returns the `positions` whose title, department or holder's name matches `query`. */
+/** Returns the `positions` whose title or holder's name matches `query`, then those that match with their department. */
 export function searchPositions(
   positions: readonly Position[],
   people: PeopleById,
   query: string,
 ): readonly Position[] {
-  return filterByQuery(positions, query, (position) => {
+  function getCardKey(position: Position): string {
     const holder = getHolder(people, position);
-    return holder ? `${getPositionSearchKey(position)} ${getNameKey(holder)}` : getPositionSearchKey(position);
-  });
+    return holder ? `${getTitleKey(position)} ${getNameKey(holder)}` : getTitleKey(position);
+  }
+
+  const matches = filterByQuery(
+    positions,
+    query,
+    (position) => `${getCardKey(position)} ${getDepartmentKey(position)}`,
+  );
+  return [...new Set([...filterByQuery(matches, query, getCardKey), ...matches])];
 }

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { LONG_PRESS_DURATION_MS } from '../../config/chart';
 import { findCardAt, findNode } from '../../domain/chart/hitTesting';
 import { toChartPoint } from '../../domain/chart/viewport';
-import type { Point } from '../../domain/layout/geometry';
+import type { Point, Size } from '../../domain/layout/geometry';
 import type { LayoutNode, TreeLayout } from '../../domain/layout/treeLayout';
 import { listSubtree, type PositionTree } from '../../domain/records/positionTree';
 import type { Position } from '../../domain/records/schemas';
@@ -49,6 +49,7 @@ export function useCardDrag(
   tree: PositionTree,
   layout: TreeLayout,
   viewport: Viewport,
+  canvasSize: Size,
   onDrop: DropHandler | undefined,
 ): CardDrag {
   const { haptics } = useServices();
@@ -120,7 +121,7 @@ export function useCardDrag(
       if (chartPoint && draggedId.get() !== null) scheduleOnRN(updateHoveredCard, chartPoint);
     },
   );
-  useEdgePan(viewport, pointer, liftedId !== null);
+  useEdgePan(viewport, canvasSize, pointer, liftedId !== null);
 
   const lifted = useMemo(() => {
     const node = liftedId === null ? undefined : findNode(layout, liftedId);

@@ -73,7 +73,7 @@ export function useChartCanvas(options: ChartCanvasOptions, canvasSize: Size): C
       onDrop(positionId, targetId);
     };
   }, [onDrop]);
-  const drag = useCardDrag(tree, layout, viewport, handleDrop);
+  const drag = useCardDrag(tree, layout, viewport, canvasSize, handleDrop);
   const panZoomGesture = usePanZoomGesture(viewport, drag, keepContentInView);
 
   const { getTransform } = viewport;

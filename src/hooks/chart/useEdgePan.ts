@@ -1,15 +1,16 @@
 import { useCallback, useEffect } from 'react';
 import { useFrameCallback, type FrameInfo, type SharedValue } from 'react-native-reanimated';
 import { getEdgePanSpeed } from '../../domain/chart/viewport';
-import type { Point } from '../../domain/layout/geometry';
+import type { Point, Size } from '../../domain/layout/geometry';
 import type { Viewport } from './useViewport';
 
 /** Limits the jump after a dropped frame. */
 const MAX_FRAME_DURATION_MS = 50;
 
-/** While `isActive`, pans the chart on each frame in which `pointer` is near an edge of the viewport. */
+/** While `isActive`, pans the chart on each frame in which `pointer` is near an edge of a canvas of `size`. */
 export function useEdgePan(
-  { size, getTransform, setTransform }: Viewport,
+  { getTransform, setTransform }: Viewport,
+  size: Size,
   pointer: SharedValue<Point | null>,
   isActive: boolean,
 ): void {
