@@ -37,7 +37,7 @@ export function getCardFace(title: string) {
   return within(getCard(title)).getByTestId('card-face');
 }
 
-export function getViewportTransform(): { translateX: number; translateY: number; scaleX: number; scaleY: number } {
+function getViewportTransform(): { translateX: number; translateY: number; scaleX: number; scaleY: number } {
   return Object.assign({}, ...getAnimatedStyle(screen.getByTestId('chart-content')).transform);
 }
 

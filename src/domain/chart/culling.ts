@@ -5,7 +5,7 @@ import { getSquaredDistance, listNodesInRect } from './hitTesting';
 import { getVisibleRect, type Transform } from './viewport';
 
 /** The culling window is this many viewports wide and high. */
-export const CULLING_WINDOW_RATIO = 1.5;
+const CULLING_WINDOW_RATIO = 1.5;
 /** The window is replaced once this slightly larger viewport leaves it, which is before its edge becomes visible. */
 const LOOKAHEAD_RATIO = 1.12;
 /** Zooming in enlarges the window's SVG bitmap. Beyond this factor it is drawn again. */
