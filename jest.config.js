@@ -1,3 +1,6 @@
+// Tests assert formatted dates.
+process.env.TZ = 'UTC';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
