@@ -169,6 +169,20 @@ describe('Format sheet', () => {
     for (const title of ['Director', 'Manager']) expect(getCardFace(title)).toHaveStyle({ backgroundColor: '#ffffff' });
   });
 
+  test('undoing a preset on 1,000 positions shows progress until it is done', async () => {
+    await renderApp(createDataset(generateOrganization(1000)));
+    await openChart('Company of 1000');
+    await pressButton('Format');
+    await pressControl('radio', 'By level');
+    await pressButton('Close');
+
+    fireEvent.press(screen.getByLabelText('Undo'));
+    expect(screen.getByLabelText('Undo')).toBeBusy();
+
+    await advanceTime();
+    expect(screen.getByLabelText('Undo')).not.toBeBusy();
+  });
+
   test('switching off the highlight removes the dashed border of open cards', async () => {
     await openCompanyChart();
     expect(getCardFace('Engineer')).toHaveStyle({ borderStyle: 'dashed' });

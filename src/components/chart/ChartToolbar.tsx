@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartCommands } from '../../hooks/chart/useChartScreen';
 import type { EditHistoryControls } from '../../hooks/chart/useEditHistory';
@@ -21,13 +22,14 @@ interface ToolProps {
   label: string;
   onPress: () => void;
   disabled: boolean;
+  isBusy?: boolean;
 }
 
-function Tool({ icon, label, onPress, disabled }: ToolProps): ReactElement {
+function Tool({ icon, label, onPress, disabled, isBusy }: ToolProps): ReactElement {
   const styles = useStyles(chartScreenStyles);
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.tool}>
-      <Icon name={icon} size={23} color="onSurfaceVariant" />
+    <Touchable aria-label={label} aria-busy={isBusy} disabled={disabled} onPress={onPress} style={styles.tool}>
+      {isBusy ? <ActivityIndicator size={23} /> : <Icon name={icon} size={23} color="onSurfaceVariant" />}
       <AppText variant="control" color="onSurfaceVariant" maxFontSizeMultiplier={1.1} style={styles.toolLabel}>
         {label}
       </AppText>
@@ -60,7 +62,13 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
         )}
         <View style={styles.toolbarRow}>
           <View role="toolbar" style={styles.toolbar}>
-            <Tool icon="undo" label="Undo" disabled={!history.canUndo} onPress={history.undoEdit} />
+            <Tool
+              icon="undo"
+              label="Undo"
+              isBusy={history.isReverting}
+              disabled={!history.canUndo}
+              onPress={history.undoEdit}
+            />
             <Tool
               icon="magnify"
               label="Find"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCardAppearance } from '../../domain/formatting/cardAppearance';
 import type { PresetName } from '../../domain/formatting/presets';
-import type { PositionTree } from '../../domain/records/positionTree';
+import { listAncestorIds, type PositionTree } from '../../domain/records/positionTree';
 import type { Position } from '../../domain/records/schemas';
 import type { PresetOption } from '../../hooks/chart/useFormatPresets';
 import { useAppTheme, useStyles } from '../../hooks/common/useAppTheme';
@@ -33,12 +33,9 @@ export function PresetTile({ tree, preset, onPress }: PresetTileProps): ReactEle
   const [highlightAllOpen] = useSetting('highlightOpen');
   const label = PRESET_LABELS[preset.name];
 
-  function getCardColors({ id, style, personId }: Position): { fill: string; stroke: string } {
-    const { fill, border } = getCardAppearance(
-      { style: preset.stylesById.get(id) ?? style, personId },
-      highlightAllOpen,
-      colors,
-    );
+  function getCardColors(position: Position): { fill: string; stroke: string } {
+    const style = preset.getStyle({ position, depth: listAncestorIds(tree, position.id).length });
+    const { fill, border } = getCardAppearance({ ...position, style }, highlightAllOpen, colors);
     return { fill, stroke: border === colors.outline ? colors.connector : border };
   }
 

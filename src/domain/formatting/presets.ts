@@ -13,7 +13,7 @@ import { DEPARTMENT_COLORS } from './departmentLegend';
 export const PRESET_NAMES = ['plain', 'level', 'department', 'monochrome'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
 
-export type StylesById = ReadonlyMap<string, PositionStyle>;
+export type StyleSelector = (entry: TreeEntry) => PositionStyle;
 
 /** Returns how the style of one position differs from the default. */
 type StyleRule = (entry: TreeEntry) => Partial<PositionStyle> | undefined;
@@ -49,19 +49,23 @@ function createStyleRule(tree: PositionTree, preset: PresetName): StyleRule {
   }
 }
 
-/** Returns the style that `preset` gives each position. A position's own `highlightOpen` is kept. */
-export function computePresetStyles(tree: PositionTree, preset: PresetName): StylesById {
+/** Returns the function that gives a position of `tree` its style in `preset`. Its own `highlightOpen` is kept. */
+export function createStyleSelector(tree: PositionTree, preset: PresetName): StyleSelector {
   const getOverrides = createStyleRule(tree, preset);
-  return new Map(
-    traverseTree(tree).map((entry) => {
-      const { id, style } = entry.position;
-      return [id, { ...DEFAULT_POSITION_STYLE, ...getOverrides(entry), highlightOpen: style.highlightOpen }];
-    }),
-  );
+  return (entry) => ({
+    ...DEFAULT_POSITION_STYLE,
+    ...getOverrides(entry),
+    highlightOpen: entry.position.style.highlightOpen,
+  });
 }
 
-export function hasStyles(tree: PositionTree, styles: StylesById): boolean {
-  return [...tree.positions.values()].every(({ id, style }) => hasSameContent(style, styles.get(id) ?? style));
+/** Returns the first preset that `tree` matches. Several can, as `plain` and `department` do without departments. */
+export function findAppliedPreset(tree: PositionTree): PresetName | undefined {
+  const entries = traverseTree(tree);
+  return PRESET_NAMES.find((preset) => {
+    const getStyle = createStyleSelector(tree, preset);
+    return entries.every((entry) => hasSameContent(entry.position.style, getStyle(entry)));
+  });
 }
 
 export function applyPreset(
@@ -72,6 +76,7 @@ export function applyPreset(
   const tree = resolveDataset(dataset).trees.get(organizationId);
   if (!tree) return { ok: false, error: 'organizationNotFound' };
   const builder = new ChangeSetBuilder(dataset, now);
-  for (const [positionId, style] of computePresetStyles(tree, preset)) builder.positions.update(positionId, { style });
+  const getStyle = createStyleSelector(tree, preset);
+  for (const entry of traverseTree(tree)) builder.positions.update(entry.position.id, { style: getStyle(entry) });
   return { ok: true, changeSet: builder.build() };
 }

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import {
   applyPreset,
-  computePresetStyles,
-  hasStyles,
+  createStyleSelector,
+  findAppliedPreset,
   PRESET_NAMES,
   type PresetName,
-  type StylesById,
+  type StyleSelector,
 } from '../../domain/formatting/presets';
 import type { PositionTree } from '../../domain/records/positionTree';
 import { useBusyTask } from '../common/useBusyTask';
@@ -13,7 +13,7 @@ import { useEdits } from '../common/useEdits';
 
 export interface PresetOption {
   name: PresetName;
-  stylesById: StylesById;
+  getStyle: StyleSelector;
   isApplied: boolean;
 }
 
@@ -27,10 +27,12 @@ export function useFormatPresets(organizationId: string, tree: PositionTree): Fo
   const { applyEdit } = useEdits();
   const { isBusy, runTask } = useBusyTask();
   const presets = useMemo(() => {
-    const candidates = PRESET_NAMES.map((name) => ({ name, stylesById: computePresetStyles(tree, name) }));
-    // Presets can coincide, such as `plain` and `department` in a chart without departments.
-    const appliedPreset = candidates.find(({ stylesById }) => hasStyles(tree, stylesById));
-    return candidates.map((candidate) => ({ ...candidate, isApplied: candidate === appliedPreset }));
+    const appliedName = findAppliedPreset(tree);
+    return PRESET_NAMES.map((name) => ({
+      name,
+      getStyle: createStyleSelector(tree, name),
+      isApplied: name === appliedName,
+    }));
   }, [tree]);
   return {
     presets,

@@ -4,7 +4,7 @@ import { updatePosition } from '../../../src/domain/editing/positionEdits';
 import { getCardAppearance } from '../../../src/domain/formatting/cardAppearance';
 import { parseHexColor, setStyleColor } from '../../../src/domain/formatting/cardColors';
 import { listLegendEntries } from '../../../src/domain/formatting/departmentLegend';
-import { applyPreset, PRESET_NAMES, type PresetName } from '../../../src/domain/formatting/presets';
+import { applyPreset, findAppliedPreset, PRESET_NAMES, type PresetName } from '../../../src/domain/formatting/presets';
 import { DEFAULT_POSITION_STYLE } from '../../../src/domain/records/defaults';
 import { getContrastRatio } from '../../../src/utils/color';
 import { getPropertyOptions } from '../../builders/arbitraries';
@@ -58,6 +58,10 @@ test.each([
   const position = { personId: null, style: { ...DEFAULT_POSITION_STYLE, highlightOpen } };
 
   expect(getCardAppearance(position, highlightAllOpen, LIGHT_COLORS).isDashed).toBe(expected);
+});
+
+test.each(PRESET_NAMES)('the %s preset is recognized once it is applied', (preset) => {
+  expect(findAppliedPreset(resolveTree(formatCompany(preset)))).toBe(preset);
 });
 
 test('the department preset has a legend, largest department first', () => {
