@@ -7,7 +7,7 @@ import type { Size } from '../../domain/layout/geometry';
 import { useChartCanvas } from '../../hooks/chart/useChartCanvas';
 import { useStyles } from '../../hooks/common/useAppTheme';
 import { useSetting } from '../../hooks/common/useSetting';
-import { chartCanvasStyles } from '../../styles/chart/chartCanvas.styles';
+import { chartCanvasStyles, LEFT_TO_RIGHT } from '../../styles/chart/chartCanvas.styles';
 import { COMPACT_MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
@@ -85,7 +85,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
   }
 
   return (
-    <View testID="chart-canvas" onLayout={handleLayout} style={styles.canvas}>
+    <View testID="chart-canvas" onLayout={handleLayout} style={[styles.canvas, LEFT_TO_RIGHT]}>
       {size && <MeasuredCanvas {...props} size={size} />}
     </View>
   );

@@ -2,9 +2,14 @@ import { StyleSheet } from 'react-native';
 import { createFloatingShadow, createSurfaceStyle, GUTTER, ROW } from '../metrics';
 import { defineStyles } from '../theme';
 
+/**
+ * Keeps cards at their chart coordinates under a right-to-left system language. It is not part of the style sheet,
+ * where react-native-web rejects `direction`.
+ */
+export const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 export const chartCanvasStyles = defineStyles(({ colors }) => ({
-  // Chart coordinates start at the left edge, also in a right-to-left locale.
-  canvas: { flex: 1, direction: 'ltr', overflow: 'hidden' },
+  canvas: { flex: 1, overflow: 'hidden' },
   viewport: StyleSheet.absoluteFill,
   content: { ...StyleSheet.absoluteFill, transformOrigin: 'top left' },
   vectorLayer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left', pointerEvents: 'none' },
