@@ -23,7 +23,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppThemeProvider preference={colorScheme}>
-          {startup.status === 'failed' && <RecoveryScreen cause="database" onRetry={startup.retry} />}
+          {startup.status === 'failed' && <RecoveryScreen cause="database" onRetry={startup.retryLoading} />}
           {startup.status === 'ready' && (
             <ErrorBoundary renderFallback={(retry) => <RecoveryScreen cause="screen" onRetry={retry} />}>
               <SessionContext value={startup.session}>

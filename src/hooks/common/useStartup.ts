@@ -12,7 +12,8 @@ import type { SettingsStore } from '../../services/storage/SettingsStore';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
-type Startup = { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; session: Session };
+type Startup =
+  { status: 'loading' } | { status: 'failed'; retryLoading: () => void } | { status: 'ready'; session: Session };
 
 const LOADING: Startup = { status: 'loading' };
 
@@ -22,20 +23,20 @@ export function useStartup(services: AppServices, settingsStore: SettingsStore):
   const [startup, setStartup] = useState(LOADING);
 
   useEffect(() => {
-    async function start(): Promise<void> {
+    async function loadSession(): Promise<void> {
       try {
         const [session] = await Promise.all([openSession(services), settingsStore.load()]);
         setStartup({ status: 'ready', session });
       } catch (error) {
         services.system.logError('Opening the database failed', error);
-        setStartup({ status: 'failed', retry });
+        setStartup({ status: 'failed', retryLoading });
       }
     }
-    function retry(): void {
+    function retryLoading(): void {
       setStartup(LOADING);
-      void start();
+      void loadSession();
     }
-    void start();
+    void loadSession();
   }, [services, settingsStore]);
 
   useEffect(() => (startup.status === 'ready' ? startBackgroundTasks(startup.session) : undefined), [startup]);

@@ -29,7 +29,7 @@ export function useSyncActions(): SyncActions {
     showErrorToast("Couldn't finish disconnecting. Please try again.");
   }
 
-  function disconnect(): Promise<void> {
+  function disconnectAccount(): Promise<void> {
     return runTask(() => sync.disconnect().catch(handleDisconnectError));
   }
 
@@ -45,7 +45,7 @@ export function useSyncActions(): SyncActions {
         confirmLabel: 'Disconnect Dropbox',
         isDestructive: true,
       });
-      if (isConfirmed) await disconnect();
+      if (isConfirmed) await disconnectAccount();
     },
 
     async replaceRemoteFile() {
@@ -71,7 +71,7 @@ export function useSyncActions(): SyncActions {
         cancelLabel: 'Decide later',
       });
       if (choice === 'merge') await sync.resolveConflict('differentAccount');
-      if (choice === 'disconnect') await disconnect();
+      if (choice === 'disconnect') await disconnectAccount();
     },
   };
 }
