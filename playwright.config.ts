@@ -20,7 +20,7 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
   },
   webServer: {
-    command: `npm run export:preview && npx expo serve dev/preview/dist --port ${port}`,
+    command: `npm run export:preview && expo serve dev/preview/dist --port ${port}`,
     cwd: __dirname,
     url: baseURL,
     timeout: 600_000,

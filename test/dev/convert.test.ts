@@ -17,6 +17,8 @@ function buildJsonFile(records: Partial<RecordLists>) {
 function runCommand(...commandArguments: string[]) {
   return spawnSync(process.execPath, ['--import', 'tsx', 'dev/scripts/convert.ts', ...commandArguments], {
     encoding: 'utf8',
+    // Jest's own timeout cannot interrupt a synchronous call.
+    timeout: 45_000,
   });
 }
 

@@ -26,7 +26,7 @@ async function loadDocument(page: Page, records: RecordLists, pageSize?: PageSiz
 /** Prints `page` to PDF and returns the text of each PDF page. `flags` are passed to pdftotext. */
 async function extractPageTexts(page: Page, flags: string[] = []) {
   const input = await page.pdf({ preferCSSPageSize: true });
-  return execFileSync('pdftotext', [...flags, '-', '-'], { input, encoding: 'utf8' })
+  return execFileSync('pdftotext', [...flags, '-', '-'], { input, encoding: 'utf8', timeout: 45_000 })
     .split('\f')
     .slice(0, -1);
 }
