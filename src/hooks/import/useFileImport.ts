@@ -1,7 +1,6 @@
 import { EDIT_ERROR_MESSAGES } from '../../domain/editing/editErrorMessages';
 import { describeImportedChanges } from '../../domain/import/describeImportedChanges';
 import { describeImportError, IMPORT_ERROR_TITLE, type ImportError } from '../../domain/import/importErrors';
-import { importRecords } from '../../domain/import/importRecords';
 import { parseJsonImport } from '../../domain/import/parseJsonImport';
 import { isJsonFile, readFileText } from '../../domain/import/readFileText';
 import { useBusyTask } from '../common/useBusyTask';
@@ -29,8 +28,7 @@ export function useFileImport(): FileImport {
     const result = parseJsonImport(text);
     if (!result.ok) return showImportError(result.error);
     try {
-      const changeSet = await backups.applyImport((dataset, { now }) => importRecords(dataset, result.records, now));
-      showAlert(describeImportedChanges(changeSet));
+      showAlert(describeImportedChanges(await backups.applyImport(result.records)));
     } catch (error) {
       services.system.logError('Import transaction failed', error);
       showAlert({ title: IMPORT_ERROR_TITLE, message: EDIT_ERROR_MESSAGES.writeFailed });

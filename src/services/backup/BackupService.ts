@@ -2,15 +2,17 @@ import dayjs from 'dayjs';
 import type { BackupRecords, RevisionPage, Snapshot, SnapshotReason } from '../../domain/backup/backup';
 import { restoreBackup } from '../../domain/backup/restoreBackup';
 import { hasContentChange, type ChangeSet } from '../../domain/editing/changeSet';
-import type { EditContext } from '../../domain/editing/edit';
 import type { ImportResult } from '../../domain/import/importErrors';
+import { importRecords } from '../../domain/import/importRecords';
 import { listRecords, type Dataset } from '../../domain/records/dataset';
 import { parseDocument } from '../../domain/records/document';
+import { addOmittedFields } from '../../domain/sync/omittedFields';
 import type { SyncRemote } from '../sync/SyncProvider';
 import type { SyncDependencies, SyncService } from '../sync/SyncService';
+import { readSyncField, writeSyncFields } from '../sync/syncStateRepository';
 import { readSnapshotDocument, readSnapshots, writeSnapshot } from './snapshotRepository';
 
-type ComputeChangeSet = (dataset: Dataset, context: EditContext) => ChangeSet;
+type ComputeChangeSet = (dataset: Dataset, records: BackupRecords, now: number) => ChangeSet;
 
 /** `null` if the backup no longer exists. */
 export type BackupResult = ImportResult<{ records: BackupRecords }> | null;
@@ -45,13 +47,13 @@ export class BackupService {
   }
 
   /** Commits a JSON import together with a snapshot. Rejects, with nothing changed, if the write fails. */
-  applyImport(computeChangeSet: ComputeChangeSet): Promise<ChangeSet> {
-    return this.applyChangeWithSnapshot('import', computeChangeSet);
+  applyImport(records: BackupRecords): Promise<ChangeSet> {
+    return this.applyChangeWithSnapshot('import', records, importRecords);
   }
 
   /** Commits a restore together with a snapshot. Rejects, with nothing changed, if the write fails. */
   applyRestore(backup: BackupRecords): Promise<ChangeSet> {
-    return this.applyChangeWithSnapshot('restore', (dataset, { now }) => restoreBackup(dataset, backup, now));
+    return this.applyChangeWithSnapshot('restore', backup, restoreBackup);
   }
 
   listSnapshots(): Promise<Snapshot[]> {
@@ -80,13 +82,16 @@ export class BackupService {
 
   private async applyChangeWithSnapshot(
     reason: SnapshotReason,
+    records: BackupRecords,
     computeChangeSet: ComputeChangeSet,
   ): Promise<ChangeSet> {
     // The change must be based on the remote records to win over them. If this sync fails, the change still applies.
     await this.sync.requestSync();
     const committedChangeSet = await this.dependencies.store.applyBulkChange(async (dataset, context, connection) => {
-      const changeSet = computeChangeSet(dataset, context);
+      const changeSet = computeChangeSet(dataset, records, context.now);
       if (hasContentChange(changeSet)) await writeSnapshot(connection, dataset, reason, context.now);
+      const omittedFields = addOmittedFields(await readSyncField(connection, 'omittedFields'), records, dataset);
+      await writeSyncFields(connection, { omittedFields });
       return changeSet;
     });
     void this.sync.requestSync();

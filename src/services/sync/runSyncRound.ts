@@ -4,6 +4,7 @@ import { mergeDatasets } from '../../domain/merge/mergeDatasets';
 import { purgeExpiredPositions } from '../../domain/merge/purgeExpiredPositions';
 import { listRecords, type Dataset } from '../../domain/records/dataset';
 import { parseDocument, SCHEMA_VERSION, serializeDocument } from '../../domain/records/document';
+import { fillOmittedFields, removeKnownFields } from '../../domain/sync/omittedFields';
 import { countOverwrittenEdits, getSyncedVersions, hasUnsyncedRecords } from '../../domain/sync/syncedVersions';
 import type { SyncConflict } from '../../domain/sync/syncState';
 import { writeSnapshot } from '../backup/snapshotRepository';
@@ -41,9 +42,17 @@ async function mergeRemoteDataset(context: RoundContext, remoteDataset: Dataset,
     const newCount = countOverwrittenEdits(local, merged, await readSyncField(connection, 'syncedVersions'));
     if (newCount > 0 || mixesAccounts) await writeSnapshot(connection, local, 'merge', now);
     overwrittenEditCount = (await readSyncField(connection, 'overwrittenEditCount')) + newCount;
-    const syncedVersions = getSyncedVersions(merged, remoteDataset);
-    await writeSyncFields(connection, { remoteRev, syncedAccountId: accountId, syncedVersions, overwrittenEditCount });
-    return diffDatasets(local, merged);
+
+    const omittedFields = await readSyncField(connection, 'omittedFields');
+    const completed = fillOmittedFields(merged, remoteDataset, omittedFields, now);
+    await writeSyncFields(connection, {
+      remoteRev,
+      syncedAccountId: accountId,
+      syncedVersions: getSyncedVersions(completed, remoteDataset),
+      omittedFields: removeKnownFields(omittedFields, completed),
+      overwrittenEditCount,
+    });
+    return diffDatasets(local, completed);
   });
   onMerge(overwrittenEditCount);
 }
@@ -56,8 +65,11 @@ async function uploadDataset(
   const { dataset } = store.state.getState();
   const remoteRev = await remote.put(serializeDocument(listRecords(dataset)), rev);
   if (remoteRev === null) return false;
-  const fields = { remoteRev, syncedAccountId: accountId, syncedVersions: getSyncedVersions(dataset, dataset) };
-  await database.runTransaction((connection) => writeSyncFields(connection, fields));
+  const syncedVersions = getSyncedVersions(dataset, dataset);
+  await database.runTransaction(async (connection) => {
+    const omittedFields = removeKnownFields(await readSyncField(connection, 'omittedFields'), dataset);
+    await writeSyncFields(connection, { remoteRev, syncedAccountId: accountId, syncedVersions, omittedFields });
+  });
   return true;
 }
 

@@ -1,3 +1,4 @@
+import { NO_OMITTED_FIELDS, type OmittedFields } from '../../domain/sync/omittedFields';
 import type { SyncedVersions } from '../../domain/sync/syncedVersions';
 import type { SyncState } from '../../domain/sync/syncState';
 import type { SqlConnection } from '../storage/SqlConnection';
@@ -10,6 +11,7 @@ export interface StoredSyncState extends Pick<SyncState, 'lastSyncAt' | 'overwri
   /** The rev of the last remote file that was merged or uploaded. */
   remoteRev: string | null;
   syncedVersions: SyncedVersions;
+  omittedFields: OmittedFields;
 }
 
 const DEFAULT_STATE: StoredSyncState = {
@@ -17,6 +19,7 @@ const DEFAULT_STATE: StoredSyncState = {
   syncedAccountId: null,
   remoteRev: null,
   syncedVersions: {},
+  omittedFields: NO_OMITTED_FIELDS,
   lastSyncAt: null,
   overwrittenEditCount: 0,
 };

@@ -1,4 +1,3 @@
-import { importRecords } from '../../../src/domain/import/importRecords';
 import { buildDataset, buildOrganization, buildPosition, ORGANIZATION_ID } from '../../builders/records';
 import {
   getTitle,
@@ -20,7 +19,7 @@ const backup = { organizations: [buildOrganization({ id: ORGANIZATION_ID })], po
 const dataset = buildDataset(backup);
 
 function importPosition({ backups }: SyncDevice, position = buildPosition()) {
-  return backups.applyImport((current, { now }) => importRecords(current, { ...backup, positions: [position] }, now));
+  return backups.applyImport({ ...backup, positions: [position] });
 }
 
 async function listSnapshotReasons({ backups }: SyncDevice) {

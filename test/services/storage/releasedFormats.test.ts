@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { serializeBackup } from '../../../src/domain/export/jsonExport';
-import { importRecords } from '../../../src/domain/import/importRecords';
 import { parseJsonImport } from '../../../src/domain/import/parseJsonImport';
 import { COLLECTION_NAMES } from '../../../src/domain/records/dataset';
 import { resolveDataset } from '../../../src/domain/records/resolveDataset';
@@ -54,7 +53,7 @@ test('a version 1 backup imports with every record', async () => {
   const result = parseJsonImport(BACKUP_TEXT);
   if (!result.ok) throw new Error(`parseJsonImport failed with ${result.error.code}`);
 
-  await session.backups.applyImport((dataset, { now }) => importRecords(dataset, result.records, now));
+  await session.backups.applyImport(result.records);
 
   expect(exportRecords(session)).toMatchObject(EXPECTED_RECORDS);
 });

@@ -1,4 +1,3 @@
-import { importRecords } from '../../../src/domain/import/importRecords';
 import { readDataset } from '../../../src/services/storage/recordRepository';
 import { SyncError } from '../../../src/services/sync/SyncError';
 import { buildDataset, buildOrganization, buildPerson, buildPosition, ORGANIZATION_ID } from '../../builders/records';
@@ -39,8 +38,7 @@ const OPERATIONS = [
   {
     name: 'import',
     openDevice: openSyncedDevice,
-    runOperation: ({ backups }: SyncDevice) =>
-      backups.applyImport((current, { now }) => importRecords(current, fileRecords, now)),
+    runOperation: ({ backups }: SyncDevice) => backups.applyImport(fileRecords),
   },
   {
     name: 'restore',
