@@ -15,8 +15,15 @@ export interface ToastContent {
   action?: ToastAction;
 }
 
+let latestAction: ToastAction | undefined;
+
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Hides the toast that offers `action`, unless another toast has replaced it. */
+export function hideToastWithAction(action: ToastAction): void {
+  if (action === latestAction) hideToast();
 }
 
 /** Resolves with false under VoiceOver, which treats the toast as one element and cannot focus the action inside it. */
@@ -31,6 +38,7 @@ function presentToast({ message, tone, action }: ToastContent): void {
   }
 
   const content: ToastContent = { message, tone, action: action && { ...action, onPress: handleActionPress } };
+  latestAction = action;
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     props: content,

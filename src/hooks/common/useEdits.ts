@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import type { Edit, EditResult } from '../../domain/editing/edit';
 import { EDIT_ERROR_MESSAGES } from '../../domain/editing/editErrorMessages';
+import type { DatasetStore } from '../../services/store/DatasetStore';
 import type { HistoryDirection } from '../../services/store/editHistory';
-import { isToastActionReachable, showErrorToast, showToast } from './toasts';
+import { hideToastWithAction, isToastActionReachable, showErrorToast, showToast } from './toasts';
 import { useDialogs } from './useDialogs';
 import { useSession } from './useSession';
 
@@ -23,6 +24,15 @@ function reportFailure<Output>(result: EditResult<Output>): EditResult<Output> {
   return result;
 }
 
+/** Calls `listener` once, when the latest undo step of `historyKey` is replaced or removed. */
+function subscribeToUndoStepChange(store: DatasetStore, historyKey: string, listener: () => void): void {
+  const unsubscribe = store.state.subscribe(({ histories }, previous) => {
+    if (histories.get(historyKey)?.undo.at(-1) === previous.histories.get(historyKey)?.undo.at(-1)) return;
+    unsubscribe();
+    listener();
+  });
+}
+
 /** Returns the store's write operations. Each shows its own error toast, so callers handle only success. */
 export function useEdits(): Edits {
   const { store } = useSession();
@@ -36,7 +46,9 @@ export function useEdits(): Edits {
       async showUndoToast(message, historyKey) {
         const undoEdit = (): Promise<EditResult> => revertEdit(historyKey, 'undo');
         if (await isToastActionReachable()) {
-          showToast(message, { label: 'Undo', onPress: undoEdit });
+          const action = { label: 'Undo', onPress: undoEdit };
+          showToast(message, action);
+          subscribeToUndoStepChange(store, historyKey, () => hideToastWithAction(action));
           return;
         }
         const shouldUndo = await confirmAction({
