@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../config/colorTokens';
 import { useAppTheme } from '../../hooks/common/useAppTheme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'accent' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: IconProps): ReactElement {
   const { colors } = useAppTheme();
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { listOrganizationSummaries, type OrganizationSummary } from '../../domain/records/organizationSummary';
 import type { OrganizationKind } from '../../domain/records/schemas';
-import { useSession } from '../common/useSession';
+import { useScreenDataset } from '../common/useScreenDataset';
 
 export type KindFilter = OrganizationKind | 'all';
 
@@ -15,7 +14,7 @@ interface OrganizationList {
 }
 
 export function useOrganizationList(): OrganizationList {
-  const allSummaries = useStore(useSession().store.state, ({ dataset }) => listOrganizationSummaries(dataset));
+  const allSummaries = listOrganizationSummaries(useScreenDataset());
   const [kindFilter, setKindFilter] = useState<KindFilter>('all');
   return {
     hasOrganizations: allSummaries.length > 0,

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { searchPeople } from '../../domain/records/recordSearch';
-import { groupPositionsByPersonId } from '../../domain/records/resolveDataset';
+import { groupPositionsByPersonId, resolveDataset } from '../../domain/records/resolveDataset';
 import type { Person } from '../../domain/records/schemas';
-import { useFocusedDataset } from './useFocusedDataset';
+import { useScreenDataset } from '../common/useScreenDataset';
 
 interface PeopleList {
   personCount: number;
@@ -14,7 +14,7 @@ interface PeopleList {
 }
 
 export function usePeopleList(): PeopleList {
-  const dataset = useFocusedDataset();
+  const dataset = resolveDataset(useScreenDataset());
   const { people } = dataset;
   const positionsByPersonId = groupPositionsByPersonId(dataset);
   const [query, setQuery] = useState('');

@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 import { deletePerson } from '../../domain/editing/personEdits';
 import { listPersonPositions, type PersonPosition } from '../../domain/people/personPositions';
 import { formatPersonName } from '../../domain/records/personName';
+import { resolveDataset } from '../../domain/records/resolveDataset';
 import type { Person } from '../../domain/records/schemas';
 import { formatCount } from '../../utils/text';
 import { useDialogs } from '../common/useDialogs';
 import { useEdits } from '../common/useEdits';
+import { useScreenDataset } from '../common/useScreenDataset';
 import { useStackNavigation } from '../common/useStackNavigation';
-import { useFocusedDataset } from './useFocusedDataset';
 
 interface PersonDetail {
   /** `undefined` once the person is deleted, which a sync can do at any time. */
@@ -26,7 +27,7 @@ export function usePersonDetail(personId: string): PersonDetail {
   const navigation = useStackNavigation();
   const { applyEdit, showUndoToast } = useEdits();
   const { confirmAction } = useDialogs();
-  const dataset = useFocusedDataset();
+  const dataset = resolveDataset(useScreenDataset());
   const positions = useMemo(() => listPersonPositions(dataset, personId), [dataset, personId]);
 
   async function deleteWithConfirmation(person: Person): Promise<void> {
