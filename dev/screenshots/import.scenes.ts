@@ -22,6 +22,14 @@ test('spreadsheet preview', async ({ page }) => {
   await captureScreen(page, 'import-column-picker');
 });
 
+test('manager name in two columns', async ({ page }) => {
+  const lines = ['Name,Title,Manager First Name,Manager Last Name', 'Ann Lee,CEO,N/A,N/A', 'Bo Chen,CFO,Ann,Lee'];
+  await importContent(page, 'staff.csv', lines.join('\n'));
+  await captureScreen(page, 'import-joined-column');
+  await tapButton(page, /^Reports to/);
+  await captureScreen(page, 'import-joined-column-picker');
+});
+
 test('unrecognized columns', async ({ page }) => {
   await importContent(page, 'henkilöstö.csv', 'Kuka;Tehtävä\nAino Virtanen;Johtaja');
   await captureScreen(page, 'import-no-columns');

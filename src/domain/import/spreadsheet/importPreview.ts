@@ -1,5 +1,6 @@
 import type { PeopleById } from '../../records/resolveDataset';
 import type { ImportResult } from '../importErrors';
+import { addManagerNameColumn } from './addManagerNameColumn';
 import { parseSpreadsheet, type Spreadsheet } from './parseSpreadsheet';
 import { planImport, type ImportOptions, type ImportPlan } from './planImport';
 import { proposeMapping } from './proposeMapping';
@@ -22,7 +23,7 @@ export function buildPreview(
 export function parsePreview(text: string, existingPeople: PeopleById): ImportResult<{ preview: ImportPreview }> {
   const result = parseSpreadsheet(text);
   if (!result.ok) return result;
-  const { spreadsheet } = result;
+  const spreadsheet = addManagerNameColumn(result.spreadsheet);
   const options = { mapping: proposeMapping(spreadsheet), mergeEqualNames: true, ignoreLeadingZeros: false };
   const preview = buildPreview(spreadsheet, options, existingPeople);
   if (preview.plan.zeroPaddedCount < spreadsheet.rows.length / 2) return { ok: true, preview };

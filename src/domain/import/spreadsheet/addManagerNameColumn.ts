@@ -1,0 +1,27 @@
+import { readOptionalLine } from './cellValues';
+import { listColumnsOfKind } from './columnHeaders';
+import { getCell } from './columnMapping';
+import type { Spreadsheet, SpreadsheetRow } from './parseSpreadsheet';
+
+const FIRST_NAME_HEADER = /first|given|forename/i;
+const LAST_NAME_HEADER = /last|family|surname/i;
+
+/** If `spreadsheet` has the manager's first and last name in two columns, appends a column with the full name. */
+export function addManagerNameColumn(spreadsheet: Spreadsheet): Spreadsheet {
+  const { header, rows } = spreadsheet;
+  const managerColumns = listColumnsOfKind(header.cells, 'manager');
+  const findColumn = (pattern: RegExp): number | null =>
+    managerColumns.find((columnIndex) => pattern.test(getCell(header, columnIndex))) ?? null;
+  const firstNameColumn = findColumn(FIRST_NAME_HEADER);
+  const lastNameColumn = findColumn(LAST_NAME_HEADER);
+  if (firstNameColumn === null || lastNameColumn === null || firstNameColumn === lastNameColumn) return spreadsheet;
+
+  function addCell(row: SpreadsheetRow, separator: string): SpreadsheetRow {
+    const nameParts = [readOptionalLine(row, firstNameColumn), readOptionalLine(row, lastNameColumn)];
+    const fullName = nameParts.filter(Boolean).join(separator);
+    // A row can have fewer or more cells than the header.
+    const cells = header.cells.map((_, columnIndex) => getCell(row, columnIndex));
+    return { ...row, cells: [...cells, fullName, ...row.cells.slice(cells.length)] };
+  }
+  return { header: addCell(header, ' + '), rows: rows.map((row) => addCell(row, ' ')) };
+}
