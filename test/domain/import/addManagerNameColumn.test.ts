@@ -10,11 +10,11 @@ test.each([
   expect(importLines(lines).outline).toEqual(['CEO: Ann Lee', '  CTO: Ann Kim', '    Engineer: Di Roy']);
 });
 
-test('a manager id that resolves as well as the joined name is preferred', () => {
+test('a manager id is preferred, even if one reference fewer resolves in its sample', () => {
   const { options } = previewLines([
     'ID,Name,Title,Manager First Name,Manager Last Name,Manager ID',
-    '1,Ann Lee,CEO,,,',
-    '2,Bo Chen,CFO,Ann,Lee,1',
+    '1,Ann Lee,CEO,,,0',
+    ...Array.from({ length: 200 }, (_, index) => `${index + 2},Vacant,Engineer,Ann,Lee,1`),
   ]);
 
   expect(options.mapping.manager).toBe(5);

@@ -2,6 +2,8 @@ import { readOptionalLine } from './cellValues';
 import { listColumnsOfKind } from './columnHeaders';
 import { getCell } from './columnMapping';
 import type { Spreadsheet, SpreadsheetRow } from './parseSpreadsheet';
+import { isManagerColumnResolved } from './proposeManagerColumns';
+import { proposeMapping } from './proposeMapping';
 
 const FIRST_NAME_HEADER = /first|given|forename/i;
 const LAST_NAME_HEADER = /last|family|surname/i;
@@ -15,13 +17,15 @@ export function addManagerNameColumn(spreadsheet: Spreadsheet): Spreadsheet {
   const firstNameColumn = findColumn(FIRST_NAME_HEADER);
   const lastNameColumn = findColumn(LAST_NAME_HEADER);
   if (firstNameColumn === null || lastNameColumn === null || firstNameColumn === lastNameColumn) return spreadsheet;
+  // An id or an email also identifies an open position, and tells equal names apart.
+  if (isManagerColumnResolved(spreadsheet, proposeMapping(spreadsheet))) return spreadsheet;
 
-  function addCell(row: SpreadsheetRow, separator: string): SpreadsheetRow {
+  function addFullNameCell(row: SpreadsheetRow): SpreadsheetRow {
     const nameParts = [readOptionalLine(row, firstNameColumn), readOptionalLine(row, lastNameColumn)];
-    const fullName = nameParts.filter(Boolean).join(separator);
+    const fullName = nameParts.filter(Boolean).join(' ');
     // A row can have fewer or more cells than the header.
     const cells = header.cells.map((_, columnIndex) => getCell(row, columnIndex));
     return { ...row, cells: [...cells, fullName, ...row.cells.slice(cells.length)] };
   }
-  return { header: addCell(header, ' + '), rows: rows.map((row) => addCell(row, ' ')) };
+  return { header: { ...header, cells: [...header.cells, 'Manager full name'] }, rows: rows.map(addFullNameCell) };
 }

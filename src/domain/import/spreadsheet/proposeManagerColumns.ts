@@ -88,6 +88,11 @@ export function chooseManagerColumns(
   return { manager, id };
 }
 
+/** Returns true if most references in the manager column of `mapping` resolve to a row. */
+export function isManagerColumnResolved(spreadsheet: Spreadsheet, mapping: ColumnMapping): boolean {
+  return mapping.manager !== null && choosePair(spreadsheet, mapping, [mapping.manager])?.isMostlyResolved === true;
+}
+
 export function chooseIdColumn(spreadsheet: Spreadsheet, mapping: ColumnMapping, managerColumn: number): number | null {
   return choosePair(spreadsheet, mapping, [managerColumn])?.id ?? mapping.id;
 }
