@@ -14,9 +14,9 @@ export type OmittedFields = Readonly<Record<PrivateKey, readonly string[]>>;
 
 export const NO_OMITTED_FIELDS: OmittedFields = { notes: [], jobNote: [], contactId: [] };
 
-/** Adds to `omitted` the keys that `records` lack and that no live record of `dataset` supplies. */
+/** Adds to `omitted` the ids of the `records` that lack a private key and have no live version in `dataset`. */
 export function addOmittedFields(omitted: OmittedFields, records: ImportedRecords, dataset: Dataset): OmittedFields {
-  function listIds(collection: 'positions' | 'people', key: PrivateKey): string[] {
+  function listOmittedIds(collection: 'positions' | 'people', key: PrivateKey): string[] {
     const ids = new Set(omitted[key]);
     for (const record of records[collection]) {
       const local = dataset[collection].get(record.id);
@@ -25,9 +25,9 @@ export function addOmittedFields(omitted: OmittedFields, records: ImportedRecord
     return [...ids];
   }
   return {
-    notes: listIds('positions', 'notes'),
-    jobNote: listIds('people', 'jobNote'),
-    contactId: listIds('people', 'contactId'),
+    notes: listOmittedIds('positions', 'notes'),
+    jobNote: listOmittedIds('people', 'jobNote'),
+    contactId: listOmittedIds('people', 'contactId'),
   };
 }
 
@@ -40,8 +40,20 @@ export function removeKnownFields(omitted: OmittedFields, { positions, people }:
   };
 }
 
+/** A draft that was copied from positions with omitted notes needs those notes too, or applying it would erase them. */
+function fillNotesOfCopies(builder: ChangeSetBuilder, merged: Dataset, remote: Dataset, omitted: OmittedFields): void {
+  const notesById = new Map(omitted.notes.map((id) => [id, remote.positions.get(id)?.notes]));
+  // A copy is stored after its source, so one pass also reaches a draft of a draft.
+  for (const { id, sourcePositionId, notes, deleted } of merged.positions.values()) {
+    const sourceNotes = sourcePositionId && notesById.get(sourcePositionId);
+    if (!sourceNotes || notes !== '' || deleted || remote.positions.has(id)) continue;
+    builder.positions.updateAutomatically(id, { notes: sourceNotes });
+    notesById.set(id, sourceNotes);
+  }
+}
+
 /** Returns `merged` with the value from `remote` in each field of `omitted` that is still empty. */
-export function fillOmittedFields(merged: Dataset, remote: Dataset, omitted: OmittedFields, now: number): Dataset {
+export function fillFieldsFromRemote(merged: Dataset, remote: Dataset, omitted: OmittedFields, now: number): Dataset {
   function copyRemoteValues<Item extends DatasetRecord>(
     writer: CollectionWriter<Item>,
     records: ReadonlyMap<string, Item>,
@@ -60,5 +72,6 @@ export function fillOmittedFields(merged: Dataset, remote: Dataset, omitted: Omi
   copyRemoteValues(builder.positions, merged.positions, remote.positions, 'notes');
   copyRemoteValues(builder.people, merged.people, remote.people, 'jobNote');
   copyRemoteValues(builder.people, merged.people, remote.people, 'contactId');
+  fillNotesOfCopies(builder, merged, remote, omitted);
   return applyChangeSet(merged, builder.build());
 }

@@ -4,7 +4,7 @@ import { mergeDatasets } from '../../domain/merge/mergeDatasets';
 import { purgeExpiredPositions } from '../../domain/merge/purgeExpiredPositions';
 import { listRecords, type Dataset } from '../../domain/records/dataset';
 import { parseDocument, SCHEMA_VERSION, serializeDocument } from '../../domain/records/document';
-import { fillOmittedFields, removeKnownFields } from '../../domain/sync/omittedFields';
+import { fillFieldsFromRemote, removeKnownFields } from '../../domain/sync/omittedFields';
 import { countOverwrittenEdits, getSyncedVersions, hasUnsyncedRecords } from '../../domain/sync/syncedVersions';
 import type { SyncConflict } from '../../domain/sync/syncState';
 import { writeSnapshot } from '../backup/snapshotRepository';
@@ -44,15 +44,15 @@ async function mergeRemoteDataset(context: RoundContext, remoteDataset: Dataset,
     overwrittenEditCount = (await readSyncField(connection, 'overwrittenEditCount')) + newCount;
 
     const omittedFields = await readSyncField(connection, 'omittedFields');
-    const completed = fillOmittedFields(merged, remoteDataset, omittedFields, now);
+    const filledDataset = fillFieldsFromRemote(merged, remoteDataset, omittedFields, now);
     await writeSyncFields(connection, {
       remoteRev,
       syncedAccountId: accountId,
-      syncedVersions: getSyncedVersions(completed, remoteDataset),
-      omittedFields: removeKnownFields(omittedFields, completed),
+      syncedVersions: getSyncedVersions(filledDataset, remoteDataset),
+      omittedFields: removeKnownFields(omittedFields, filledDataset),
       overwrittenEditCount,
     });
-    return diffDatasets(local, completed);
+    return diffDatasets(local, filledDataset);
   });
   onMerge(overwrittenEditCount);
 }

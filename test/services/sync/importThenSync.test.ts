@@ -1,3 +1,4 @@
+import { copyAsDraft } from '../../../src/domain/editing/organizationEdits';
 import { deletePerson, updatePerson } from '../../../src/domain/editing/personEdits';
 import { updatePosition } from '../../../src/domain/editing/positionEdits';
 import { createDataset } from '../../../src/domain/records/dataset';
@@ -93,6 +94,16 @@ describe.each(['applyImport', 'applyRestore'] as const)('after %s of an export w
       jobNote: 'Part time',
       contactId: 'installation:7',
     });
+  });
+
+  test('a draft that is copied before the first sync receives the notes of its source', async () => {
+    const { exporter, importer } = await openDevices();
+    await importer.store.applyEdit(copyAsDraft, { organizationId: position.orgId });
+
+    await connectDevices(exporter, importer);
+
+    const positions = [...importer.getDataset().positions.values()];
+    expect(positions.find(({ sourcePositionId }) => sourcePositionId === position.id)?.notes).toBe('Retires in May');
   });
 
   test('receiving the notes is not an overwritten edit', async () => {
