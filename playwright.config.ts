@@ -1,29 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/browser/chromium';
-
-const port = Number(process.env.PREVIEW_PORT ?? 8090);
-const baseURL = `http://localhost:${port}`;
+import { PREVIEW_URL } from './dev/browser/previewServer';
 
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
+  globalSetup: require.resolve('./dev/browser/globalSetup'),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
   reporter: 'list',
   use: {
-    baseURL,
+    baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
     actionTimeout: 20_000,
     launchOptions: getLaunchOptions(),
-  },
-  webServer: {
-    command: `npm run export:preview && expo serve dev/preview/dist --port ${port}`,
-    cwd: __dirname,
-    url: baseURL,
-    timeout: 600_000,
-    reuseExistingServer: !process.env.CI,
   },
 });

@@ -1,6 +1,6 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 
-const PORT = process.env.PREVIEW_PORT ?? '8091';
+const PORT = process.env.PREVIEW_PORT ?? '8090';
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
 export const PREVIEW_URL = `http://localhost:${PORT}`;
