@@ -8,7 +8,7 @@ import { proposeMapping } from './proposeMapping';
 const FIRST_NAME_HEADER = /first|given|forename/i;
 const LAST_NAME_HEADER = /last|family|surname/i;
 
-/** If `spreadsheet` has the manager's first and last name in two columns, appends a column with the full name. */
+/** Appends a column that joins the manager's first and last name, unless a manager column of `spreadsheet` resolves. */
 export function addManagerNameColumn(spreadsheet: Spreadsheet): Spreadsheet {
   const { header, rows } = spreadsheet;
   const managerColumns = listColumnsOfKind(header.cells, 'manager');
@@ -27,5 +27,5 @@ export function addManagerNameColumn(spreadsheet: Spreadsheet): Spreadsheet {
     const cells = header.cells.map((_, columnIndex) => getCell(row, columnIndex));
     return { ...row, cells: [...cells, fullName, ...row.cells.slice(cells.length)] };
   }
-  return { header: { ...header, cells: [...header.cells, 'Manager full name'] }, rows: rows.map(addFullNameCell) };
+  return { header: { ...header, cells: [...header.cells, 'Manager name'] }, rows: rows.map(addFullNameCell) };
 }
